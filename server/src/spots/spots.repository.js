@@ -1,0 +1,47 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { DatabaseService } from '../database/database.service.js';
+
+/** The select list that gives a `spots` row the API's Spot shape. */
+export const SPOT_COLUMNS = `
+  id, name, name_en AS "nameEn", category, lat, lng, address, postal_code AS "postalCode",
+  prefecture, is_inside_gate AS "isInsideGate", outlet_note AS "outletNote",
+  outlet_evidence AS "outletEvidence", pc_friendly AS "pcFriendly", has_wifi AS "hasWifi",
+  hours, holiday_hours AS "holidayHours", closed_days AS "closedDays", hours_note AS "hoursNote",
+  source_name AS "sourceName", status, report_count AS "reportCount",
+  last_verified_at AS "lastVerifiedAt", updated_at AS "updatedAt"`;
+
+@Injectable()
+@Dependencies(DatabaseService)
+export class SpotsRepository {
+  constructor(database) {
+    this.database = database;
+  }
+
+  /** Returns Spot objects with an additional `tileKey`. */
+  async findVisibleSpots(tileKeys) {
+    const { rows } = await this.database.query(
+      `SELECT tile_key AS "tileKey", ${SPOT_COLUMNS}
+       FROM spots WHERE tile_key = ANY($1) AND status <> 'hidden' ORDER BY id`,
+      [tileKeys],
+    );
+    return rows;
+  }
+
+  async findVisibleTileKeys() {
+    const { rows } = await this.database.query(
+      `SELECT DISTINCT tile_key FROM spots WHERE status <> 'hidden' ORDER BY tile_key`,
+    );
+    return rows.map(row => row.tile_key);
+  }
+
+  /** Returns a string that changes whenever a spot in one of `tileKeys` changes. */
+  async getTileSetVersion(tileKeys) {
+    const { rows } = await this.database.query({
+      name: 'get-tile-set-version',
+      text: `SELECT string_agg(version::text, ',' ORDER BY tile_key) AS version
+             FROM tile_versions WHERE tile_key = ANY($1)`,
+      values: [tileKeys],
+    });
+    return rows[0].version;
+  }
+}

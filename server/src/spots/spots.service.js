@@ -1,0 +1,55 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
+import { compressJson } from '../http/compressed-json.js';
+import { SpotsRepository } from './spots.repository.js';
+
+const RESPONSE_CACHE_BYTES = 48 * 1024 * 1024;
+
+@Injectable()
+@Dependencies(SpotsRepository)
+export class SpotsService {
+  #responseCache = new LRUCache({
+    maxSize: RESPONSE_CACHE_BYTES,
+    sizeCalculation: (response, cacheKey) =>
+      response.gzipBytes.buffer.byteLength + cacheKey.length,
+  });
+
+  constructor(spotsRepository) {
+    this.spotsRepository = spotsRepository;
+  }
+
+  /**
+   * The version is read before the spots, so a cached response is never older than its cache key.
+   *
+   * @returns {Promise<import('../http/compressed-json.js').CompressedJson>}
+   */
+  async getSpotsResponse(tileKeys) {
+    const version = await this.spotsRepository.getTileSetVersion(tileKeys);
+    const cacheKey = `${tileKeys}@${version}`;
+    let response = this.#responseCache.get(cacheKey);
+    if (!response) {
+      response = await compressJson({ tiles: await this.#loadTiles(tileKeys) });
+      this.#responseCache.set(cacheKey, response);
+    }
+    return response;
+  }
+
+  async getTilesResponse() {
+    return compressJson({
+      tileKeys: await this.spotsRepository.findVisibleTileKeys(),
+    });
+  }
+
+  async #loadTiles(tileKeys) {
+    const tilesByKey = new Map(
+      tileKeys.map(tileKey => [tileKey, { tileKey, spots: [] }]),
+    );
+    for (const {
+      tileKey,
+      ...spot
+    } of await this.spotsRepository.findVisibleSpots(tileKeys)) {
+      tilesByKey.get(tileKey).spots.push(spot);
+    }
+    return [...tilesByKey.values()];
+  }
+}
