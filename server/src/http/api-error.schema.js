@@ -10,8 +10,8 @@ const apiErrorSchema = z
   .meta({ id: 'ApiError' });
 
 /** Documents an error response of a route. */
-export const ApiErrorResponse = (status, description) =>
-  ApiResponse({ status, description, standardSchema: apiErrorSchema });
+export const ApiErrorResponse = (status, description, headers) =>
+  ApiResponse({ status, description, headers, standardSchema: apiErrorSchema });
 
 export const ApiDatabaseUnavailableResponse = () =>
   ApiErrorResponse(503, 'The database is unreachable.');
