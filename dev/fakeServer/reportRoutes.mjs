@@ -10,11 +10,19 @@ const COUNTING_REASONS = [
   'not_for_customers',
   'closed_permanently',
 ];
+const CONTENT_FIELDS = ['spotId', 'reason', 'comment', 'deviceToken'];
+const DATETIME_PATTERN = /^(\d{4}-\d\d-\d\d)T\d\d:\d\d/;
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 
 const isString = value => typeof value === 'string';
 const isUuid = value => isString(value) && UUID_PATTERN.test(value);
 const stripControlCharacters = text => text.replace(/\p{Cc}/gu, '');
+
+/** Date accepts 30 February and converts it to March, so the date must survive a round trip. */
+function isDatetime(value) {
+  const date = isString(value) && DATETIME_PATTERN.exec(value)?.[1];
+  return Boolean(date && new Date(date).toJSON()?.startsWith(date));
+}
 
 const FIELD_VALIDATORS = {
   id: isUuid,
@@ -24,7 +32,7 @@ const FIELD_VALIDATORS = {
     isString(comment) &&
     [...stripControlCharacters(comment)].length <= MAX_COMMENT_LENGTH,
   deviceToken: isUuid,
-  createdAt: text => isString(text) && !Number.isNaN(Date.parse(text)),
+  createdAt: isDatetime,
 };
 
 function applyReportThresholds(spot, spotReports, nowMs) {
@@ -53,24 +61,7 @@ export function postReport({ spots, reports }, body, nowMs) {
   }
   const spot = spots.find(({ id }) => id === body.spotId);
   if (!spot) {
-    return createErrorResponse(422, 'spotId: is not the id of a spot');
-  }
-
-  const createdResponse = { status: 201, body: { id: body.id } };
-  if (reports.some(({ id }) => id === body.id)) {
-    return createdResponse;
-  }
-  const earlierReports = reports.filter(({ spotId }) => spotId === spot.id);
-  if (
-    earlierReports.some(
-      ({ deviceToken, receivedAtMs }) =>
-        deviceToken === body.deviceToken && nowMs - receivedAtMs < DAY_MS,
-    )
-  ) {
-    return createErrorResponse(
-      409,
-      'This install reported this spot within the last 24 hours.',
-    );
+    return createErrorResponse(422, 'spotId: must be the id of a spot');
   }
 
   const report = {
@@ -78,6 +69,23 @@ export function postReport({ spots, reports }, body, nowMs) {
     comment: stripControlCharacters(body.comment ?? ''),
     receivedAtMs: nowMs,
   };
+  const createdResponse = { status: 201, body: { id: report.id } };
+
+  const storedReport = reports.find(({ id }) => id === report.id);
+  if (storedReport) {
+    return CONTENT_FIELDS.every(name => storedReport[name] === report[name])
+      ? createdResponse
+      : createErrorResponse(422, 'id: belongs to a different report');
+  }
+  const earlierReports = reports.filter(({ spotId }) => spotId === spot.id);
+  const isRepeat = earlierReports.some(
+    ({ deviceToken, receivedAtMs }) =>
+      deviceToken === report.deviceToken && nowMs - receivedAtMs < DAY_MS,
+  );
+  if (isRepeat) {
+    return createErrorResponse(409, 'Already reported today');
+  }
+
   reports.push(report);
   if (COUNTING_REASONS.includes(report.reason)) {
     applyReportThresholds(spot, [...earlierReports, report], nowMs);
