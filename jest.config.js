@@ -1,0 +1,28 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  '@react-navigation',
+  '@gorhom',
+  '@reduxjs',
+  'immer',
+  'kdbush',
+  'lucide-react-native',
+  'react-error-boundary',
+  'react-redux',
+  'supercluster',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-worklets/jest/resolver',
+  roots: ['<rootDir>/__tests__', '<rootDir>/src'],
+  testMatch: ['**/*.test.{js,jsx,mjs}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transform: { '\\.(js|jsx|mjs|ts|tsx)$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+  ],
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+  testTimeout: 60_000,
+};

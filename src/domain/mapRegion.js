@@ -1,0 +1,48 @@
+import {
+  getDistanceMeters,
+  getMetersPerLongitudeDegree,
+  METERS_PER_LATITUDE_DEGREE,
+} from './distance';
+
+const MIN_SPAN_METERS = 800;
+/** Leaves room between the target's pin and the edge of the region. */
+const SPAN_PER_TARGET_OFFSET = 2.9;
+/** The share of the visible height that the user must pan for "Search this area". */
+const PAN_THRESHOLD_RATIO = 0.25;
+
+/** @typedef {{lat: number, lng: number, latDelta: number, lngDelta: number}} Region */
+
+/** @returns {Region} Centred on `centre`, and large enough to show `target`. */
+export function getRegionAround(centre, target) {
+  const { lat, lng } = centre;
+  return {
+    lat,
+    lng,
+    latDelta: Math.max(
+      MIN_SPAN_METERS / METERS_PER_LATITUDE_DEGREE,
+      Math.abs(target.lat - lat) * SPAN_PER_TARGET_OFFSET,
+    ),
+    lngDelta: Math.max(
+      MIN_SPAN_METERS / getMetersPerLongitudeDegree(lat),
+      Math.abs(target.lng - lng) * SPAN_PER_TARGET_OFFSET,
+    ),
+  };
+}
+
+/** Moves `region` to `centre` and zooms it in by `zoomLevelCount`. */
+export function zoomRegion(region, { lat, lng }, zoomLevelCount) {
+  const scale = 2 ** zoomLevelCount;
+  return {
+    lat,
+    lng,
+    latDelta: region.latDelta / scale,
+    lngDelta: region.lngDelta / scale,
+  };
+}
+
+export function isRegionAwayFrom(region, centre) {
+  return (
+    getDistanceMeters(region, centre) >
+    region.latDelta * METERS_PER_LATITUDE_DEGREE * PAN_THRESHOLD_RATIO
+  );
+}
