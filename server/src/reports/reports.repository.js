@@ -61,7 +61,7 @@ export class ReportsRepository {
     return rowCount > 0;
   }
 
-  /** Maps each of `spotIds` to its undismissed reports with a counting reason, oldest first. */
+  /** Maps spot ids to their undismissed reports with a counting reason, oldest first. */
   async findCountingReports(transaction, spotIds) {
     const { rows } = await transaction.query(
       `SELECT id, spot_id AS "spotId", device_token AS "deviceToken", received_at AS "receivedAt"
@@ -69,7 +69,7 @@ export class ReportsRepository {
        ORDER BY received_at`,
       [spotIds, COUNTING_REASONS],
     );
-    return groupBySpotId(spotIds, rows);
+    return groupBySpotId(rows);
   }
 
   /** @param {{id: string, status: string, reportCount: number, appliedIds: string[]}[]} spots */
@@ -95,8 +95,8 @@ export class ReportsRepository {
   }
 }
 
-export function groupBySpotId(spotIds, reports) {
-  const reportsBySpotId = new Map(spotIds.map(spotId => [spotId, []]));
+export function groupBySpotId(reports) {
+  const reportsBySpotId = new Map(reports.map(report => [report.spotId, []]));
   for (const report of reports) {
     reportsBySpotId.get(report.spotId).push(report);
   }
