@@ -1,0 +1,35 @@
+import { around, distance } from 'geokdbush';
+import KDBush from 'kdbush';
+
+/** @typedef {{lat: number, lng: number}} Point */
+
+export const getDistanceKm = (from, to) =>
+  distance(from.lng, from.lat, to.lng, to.lat);
+
+/** Rounds to 4 decimals, about 10 m. */
+export const roundCoordinate = degrees => Number(degrees.toFixed(4));
+
+function getMedian(numbers) {
+  const sorted = numbers.toSorted((first, second) => first - second);
+  const middleIndex = (sorted.length - 1) / 2;
+  return (sorted[Math.floor(middleIndex)] + sorted[Math.ceil(middleIndex)]) / 2;
+}
+
+/** The median of each coordinate, which one wrong point does not move. */
+export function getMedianPoint(points) {
+  return {
+    lat: roundCoordinate(getMedian(points.map(point => point.lat))),
+    lng: roundCoordinate(getMedian(points.map(point => point.lng))),
+  };
+}
+
+/** Returns a function that lists the members of `points` around a centre, nearest first. */
+export function createNearestFinder(points) {
+  const index = new KDBush(points.length);
+  points.forEach(point => index.add(point.lng, point.lat));
+  index.finish();
+  return (centre, { maxCount, maxDistanceKm, isMatch = () => true }) =>
+    around(index, centre.lng, centre.lat, maxCount, maxDistanceKm, pointIndex =>
+      isMatch(points[pointIndex]),
+    ).map(pointIndex => points[pointIndex]);
+}
