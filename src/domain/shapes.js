@@ -51,6 +51,14 @@ export function isTile(value) {
   return isString(value?.tileKey) && isArrayOf(value.spots, isSpot);
 }
 
+export function isCachedTile(value) {
+  return isTile(value) && isTimestamp(value.fetchedAt);
+}
+
+export function isTileList(value) {
+  return isArrayOf(value?.tileKeys, isString) && isTimestamp(value.fetchedAt);
+}
+
 /** An area is a centre that can have a name: a place, or a point that the user panned to. */
 export function isArea(value) {
   return (

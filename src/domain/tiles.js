@@ -71,6 +71,22 @@ export function compareFetchTimes(first, second) {
   return Date.parse(first.fetchedAt) - Date.parse(second.fetchedAt);
 }
 
+/** Keeps one tile for each key: the newest. */
+export function keepNewestTiles(tiles) {
+  const oldestFirst = [...tiles].sort(compareFetchTimes);
+  return [...new Map(oldestFirst.map(tile => [tile.tileKey, tile])).values()];
+}
+
+/** A tile that is absent from `tileList` had no spot when the list was fetched. */
+export function getKnownEmptyTiles(tileKeys, tileList) {
+  if (!tileList) {
+    return [];
+  }
+  return tileKeys
+    .filter(tileKey => !tileList.tileKeys.includes(tileKey))
+    .map(tileKey => ({ tileKey, spots: [], fetchedAt: tileList.fetchedAt }));
+}
+
 /** A spot that moved can be in two cached tiles; the newer tile takes precedence. */
 export function indexSpotsById(tiles) {
   const spotsById = new Map();

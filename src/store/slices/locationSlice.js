@@ -1,0 +1,65 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { localDataCleared, userDataLoaded } from '../actions';
+
+const isGranted = permission =>
+  permission === 'precise' || permission === 'approximate';
+
+export const locationSlice = createSlice({
+  name: 'location',
+  initialState: {
+    /** @type {'unknown' | 'precise' | 'approximate' | 'denied' | 'blocked'} */
+    permission: 'unknown',
+    /** The last fix, from this launch or an earlier one. */
+    position: null,
+    /** Null until the first attempt under the current permission. */
+    lastAttemptAtMs: null,
+    isLocating: false,
+    hasLastAttemptFailed: false,
+  },
+  reducers: {
+    permissionChecked(state, { payload: permission }) {
+      if (permission !== state.permission) {
+        state.permission = permission;
+        state.lastAttemptAtMs = null;
+        state.hasLastAttemptFailed = false;
+      }
+      if (!isGranted(permission)) {
+        state.position = null;
+      }
+    },
+    locatingStarted(state, { payload: nowMs }) {
+      state.isLocating = true;
+      state.lastAttemptAtMs = nowMs;
+    },
+    locatingFailed(state) {
+      state.isLocating = false;
+      state.hasLastAttemptFailed = true;
+    },
+    positionReceived(state, { payload: position }) {
+      state.isLocating = false;
+      state.hasLastAttemptFailed = false;
+      state.position = position;
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(userDataLoaded, (state, { payload }) => {
+        state.position = payload.position;
+      })
+      .addCase(localDataCleared, state => {
+        state.position = null;
+      }),
+  selectors: {
+    selectPosition: state => state.position,
+    selectIsLocationGranted: state => isGranted(state.permission),
+  },
+});
+
+export const {
+  permissionChecked,
+  locatingStarted,
+  locatingFailed,
+  positionReceived,
+} = locationSlice.actions;
+export const { selectPosition, selectIsLocationGranted } =
+  locationSlice.selectors;

@@ -1,0 +1,90 @@
+import { LOCATION } from '../../config/constants';
+import { isExpired } from '../../domain/expiry';
+import { searchedAreaCleared } from '../slices/areaSlice';
+import {
+  locatingFailed,
+  locatingStarted,
+  permissionChecked,
+  positionReceived,
+  selectIsLocationGranted,
+} from '../slices/locationSlice';
+import { locationExplained } from '../slices/settingsSlice';
+import { toastShown } from '../slices/toastSlice';
+
+/** Requests one fix. There is no continuous watch: the user's battery is low. */
+export const refreshPosition =
+  () =>
+  async (dispatch, getState, { location, clock }) => {
+    if (
+      !selectIsLocationGranted(getState()) ||
+      getState().location.isLocating
+    ) {
+      return;
+    }
+    dispatch(locatingStarted(clock.getNowMs()));
+    // Android's provider ignores its timeout option. A fix that arrives after this timer is still used.
+    const timeoutId = setTimeout(
+      () => dispatch(locatingFailed()),
+      LOCATION.TIMEOUT_MS,
+    );
+    try {
+      dispatch(positionReceived(await location.getPosition()));
+    } catch {
+      dispatch(locatingFailed());
+    } finally {
+      clearTimeout(timeoutId);
+    }
+  };
+
+export const refreshPositionIfExpired =
+  () =>
+  (dispatch, getState, { clock }) => {
+    const { position, lastAttemptAtMs, hasLastAttemptFailed } =
+      getState().location;
+    const updatedAtMs =
+      position && !hasLastAttemptFailed
+        ? position.timestampMs
+        : lastAttemptAtMs;
+    if (
+      lastAttemptAtMs === null ||
+      isExpired(updatedAtMs, LOCATION.MAX_POSITION_AGE_MS, clock.getNowMs())
+    ) {
+      dispatch(refreshPosition());
+    }
+  };
+
+/** Reads the permission without prompting. */
+export const syncLocationPermission =
+  () =>
+  async (dispatch, _getState, { location }) => {
+    dispatch(
+      permissionChecked(await location.checkPermission().catch(() => 'denied')),
+    );
+    dispatch(refreshPositionIfExpired());
+  };
+
+/** Shows the system prompt if the system allows it, and resolves to the permission. */
+export const requestLocationPermission =
+  () =>
+  async (dispatch, _getState, { location }) => {
+    dispatch(locationExplained());
+    const permission = await location.requestPermission().catch(() => 'denied');
+    dispatch(permissionChecked(permission));
+    dispatch(refreshPosition());
+    return permission;
+  };
+
+/** Leaves the searched area for a new position, and resolves to the permission. */
+export const returnToPosition = () => async (dispatch, getState) => {
+  dispatch(searchedAreaCleared());
+  if (!selectIsLocationGranted(getState())) {
+    return dispatch(requestLocationPermission());
+  }
+  dispatch(refreshPosition());
+  return getState().location.permission;
+};
+
+export const openSystemSettings =
+  () =>
+  (dispatch, _getState, { location }) =>
+    location.openSettings().catch(() => dispatch(toastShown('settingsFailed')));
