@@ -1,15 +1,31 @@
-import { Logger } from '@nestjs/common';
+import { ConsoleLogger, Logger } from '@nestjs/common';
 import { parseConfig } from './config/environment.js';
 import { OperatorError, reportFatalError } from './config/operator-error.js';
 import { createApp } from './create-app.js';
-import { HealthService } from './health/health.service.js';
+import { DatabaseService } from './database/database.service.js';
+import { assertMigrationsApplied } from './database/migration-status.js';
+
+// Longer than the database timeouts, and shorter than the 10 s after which Docker sends SIGKILL.
+const SHUTDOWN_TIMEOUT_MS = 9000;
+
+function enableGracefulShutdown(app) {
+  app.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
+  const fastify = app.getHttpAdapter().getInstance();
+  // A closing Node server stops enforcing request timeouts, so one stalled client would block the exit.
+  fastify.addHook('preClose', async () => {
+    setTimeout(
+      () => fastify.server.closeAllConnections(),
+      SHUTDOWN_TIMEOUT_MS,
+    ).unref();
+  });
+}
 
 async function startServer() {
   const config = parseConfig(process.env);
   const app = await createApp(config);
   try {
-    await app.get(HealthService).checkHealth();
-    app.enableShutdownHooks();
+    await assertMigrationsApplied(app.get(DatabaseService));
+    enableGracefulShutdown(app);
     await app.listen(config.port, '0.0.0.0');
   } catch (error) {
     await app.close();
@@ -19,6 +35,8 @@ async function startServer() {
         )
       : error;
   }
+  // Logging starts here, so that a failed start prints only its error.
+  app.useLogger(new ConsoleLogger({ json: true }));
   Logger.log(`Listening on ${await app.getUrl()}`, 'Server');
 }
 

@@ -6,11 +6,17 @@ const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
 });
 
 const environmentSchema = z.object({
-  DATABASE_URL: z.url({
-    protocol: /^postgres(ql)?$/,
-    error:
-      'must be set to a URL such as postgres://user:password@host:5432/kokoden',
-  }),
+  DATABASE_URL: z
+    .url({
+      protocol: /^postgres(ql)?$/,
+      error:
+        'must be set to a URL such as postgres://user:password@host:5432/kokoden',
+    })
+    // Otherwise part of the password is read as the host or database name, which error messages print.
+    .refine(
+      url => !/:\/\/.*[/?#].*@/.test(url),
+      'must be written with %2F, %3F, %23 and %40 for /, ?, # and @ in the user and password',
+    ),
   PORT: z.coerce
     .number('must be an integer from 0 to 65535')
     .int()
@@ -30,11 +36,15 @@ const environmentSchema = z.object({
 });
 
 /**
- * @param {Record<string, string | undefined>} environment Usually `process.env`.
+ * @param {Record<string, string | undefined>} environment Usually `process.env`. An empty variable is unset.
  * @throws {OperatorError} Names the first invalid variable.
  */
 export function parseConfig(environment) {
-  const { data, error } = environmentSchema.safeParse(environment);
+  const { data, error } = environmentSchema.safeParse(
+    Object.fromEntries(
+      Object.entries(environment).filter(([, value]) => value !== ''),
+    ),
+  );
   if (error) {
     const [{ path, message }] = error.issues;
     throw new OperatorError(`${path[0]} ${message}.`);

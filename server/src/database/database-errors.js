@@ -2,16 +2,21 @@ import pg from 'pg';
 import { OperatorError } from '../config/operator-error.js';
 
 const FIX_BY_SQL_STATE = {
+  25006: 'Point DATABASE_URL at a server that accepts writes.',
   28000: 'Correct the user and password in DATABASE_URL.',
   '28P01': 'Correct the user and password in DATABASE_URL.',
   '3D000': 'Create the database, or correct its name in DATABASE_URL.',
+  '40P01': 'Another operation changed the same rows. Try again.',
+  42501:
+    'Make the user in DATABASE_URL the owner of the database and its tables.',
   '42P01': 'Run `npm run migrate`.',
 };
 const DEFAULT_FIX =
   'Check that PostgreSQL is running there, or correct DATABASE_URL.';
 
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-const UNAVAILABLE_SQL_STATE = /^(08|53|57)/;
+// SQLSTATE classes: connection exception, insufficient resources, object not in prerequisite
+// state, operator intervention.
+const UNAVAILABLE_SQL_STATE = /^(08|53|55|57)/;
 
 /** The database cannot serve a valid query. The HTTP layer answers 503. */
 export class DatabaseUnavailableError extends OperatorError {

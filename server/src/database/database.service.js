@@ -3,35 +3,34 @@ import pg from 'pg';
 import { translateDatabaseError } from './database-errors.js';
 
 const CONNECTION_TIMEOUT_MS = 3000;
+const QUERY_POOL_SIZE = 10;
+const TRANSACTION_POOL_SIZE = 5;
 
 // By default pg converts a DATE to midnight in the process's time zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, text => text);
 
 /** @typedef {{query: (statement: string | import('pg').QueryConfig, values?: unknown[]) => Promise<import('pg').QueryResult>}} Queryable */
 
-/** The connection pool. It is a Queryable, and so is each of its transactions. */
+/** The database connections. It is a Queryable, and so is each of its transactions. */
 export class DatabaseService {
   #logger = new Logger(DatabaseService.name);
   #databaseUrl;
-  #pool;
+  #queryPool;
+  // Separate, so that reports which wait for an import's row locks leave connections for reads.
+  #transactionPool;
 
   /** @param {import('pg').PoolConfig} poolConfig */
   constructor(poolConfig) {
     this.#databaseUrl = poolConfig.connectionString;
-    this.#pool = new pg.Pool({
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    this.#queryPool = this.#createPool({ max: QUERY_POOL_SIZE, ...poolConfig });
+    this.#transactionPool = this.#createPool({
+      max: TRANSACTION_POOL_SIZE,
       ...poolConfig,
     });
-
-    // An `error` event without a listener, on the pool or on a client, terminates the process.
-    const logConnectionError = error =>
-      this.#logger.warn(`Connection lost: ${error.message}`);
-    this.#pool.on('error', logConnectionError);
-    this.#pool.on('connect', client => client.on('error', logConnectionError));
   }
 
   query(statement, values) {
-    return this.#translateErrors(this.#pool.query(statement, values));
+    return this.#translateErrors(this.#queryPool.query(statement, values));
   }
 
   /**
@@ -42,7 +41,7 @@ export class DatabaseService {
    * @returns {Promise<T>}
    */
   async runTransaction(callback) {
-    const client = await this.#translateErrors(this.#pool.connect());
+    const client = await this.#translateErrors(this.#transactionPool.connect());
     const transaction = {
       query: (statement, values) =>
         this.#translateErrors(client.query(statement, values)),
@@ -61,7 +60,20 @@ export class DatabaseService {
   }
 
   onApplicationShutdown() {
-    return this.#pool.end();
+    return Promise.all([this.#queryPool.end(), this.#transactionPool.end()]);
+  }
+
+  #createPool(poolConfig) {
+    const pool = new pg.Pool({
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      ...poolConfig,
+    });
+    // An `error` event without a listener, on the pool or on a client, terminates the process.
+    const logConnectionError = error =>
+      this.#logger.warn(`Connection lost: ${error.message}`);
+    pool.on('error', logConnectionError);
+    pool.on('connect', client => client.on('error', logConnectionError));
+    return pool;
   }
 
   async #translateErrors(promise) {

@@ -1,11 +1,8 @@
-import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 import { translateDatabaseError } from './database-errors.js';
+import { MIGRATIONS_DIRECTORY } from './migration-status.js';
 
-const MIGRATIONS_DIRECTORY = fileURLToPath(
-  new URL('../../migrations', import.meta.url),
-);
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** Applies the pending migrations in one transaction and returns their names. */
@@ -26,6 +23,8 @@ export async function applyMigrations(databaseUrl) {
       direction: 'up',
       migrationsTable: 'migrations',
       singleTransaction: true,
+      // Several hosts may run `npm run migrate` at once during a deployment.
+      advisoryLockMode: 'wait',
       log: () => {},
     });
     return migrations.map(migration => migration.name);

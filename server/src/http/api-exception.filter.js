@@ -36,7 +36,11 @@ export class ApiExceptionFilter {
     if (exception.statusCode < HttpStatus.INTERNAL_SERVER_ERROR) {
       return describeClientError(exception.statusCode, exception.message);
     }
-    this.#logger.error(exception.message, exception.stack);
+    // The message is omitted because it can quote the request, as PostgreSQL's messages do.
+    this.#logger.error(
+      [exception.constructor.name, exception.code].join(' ').trim(),
+      exception.stack?.replace(`: ${exception.message}`, ''),
+    );
     return {
       statusCode: HttpStatus.INTERNAL_SERVER_ERROR,
       message: 'Unexpected server error.',
@@ -44,13 +48,17 @@ export class ApiExceptionFilter {
   }
 }
 
-/** The API reports all invalid input as 422, including what Fastify rejects as 400. */
+/** The API reports all invalid input as 422, including what Fastify rejects as 400 or 415. */
 function describeClientError(statusCode, message) {
-  return {
-    statusCode:
-      statusCode === HttpStatus.BAD_REQUEST
-        ? HttpStatus.UNPROCESSABLE_ENTITY
-        : statusCode,
-    message,
-  };
+  switch (statusCode) {
+    case HttpStatus.BAD_REQUEST:
+      return { statusCode: HttpStatus.UNPROCESSABLE_ENTITY, message };
+    case HttpStatus.UNSUPPORTED_MEDIA_TYPE:
+      return {
+        statusCode: HttpStatus.UNPROCESSABLE_ENTITY,
+        message: 'Content-Type: must be application/json',
+      };
+    default:
+      return { statusCode, message };
+  }
 }

@@ -13,6 +13,10 @@ describe('parseConfig', () => {
     });
   });
 
+  it('applies the default to an empty variable', () => {
+    expect(parseConfig({ DATABASE_URL, PORT: '' }).port).toBe(3000);
+  });
+
   it('splits TRUSTED_PROXIES', () => {
     const config = parseConfig({
       DATABASE_URL,
@@ -24,6 +28,7 @@ describe('parseConfig', () => {
   it.each([
     ['DATABASE_URL', undefined],
     ['DATABASE_URL', 'mysql://localhost/kokoden'],
+    ['DATABASE_URL', 'postgres://kokoden:12/secret@localhost/kokoden'],
     ['PORT', 'http'],
     ['PORT', '70000'],
     ['TRUSTED_PROXIES', '1'],

@@ -18,7 +18,7 @@ export async function startTestApp(environment = {}) {
     ...environment,
     DATABASE_URL: temporaryDatabase.url,
   });
-  const app = await createApp(config, false);
+  const app = await createApp(config);
   await app.listen(0, '127.0.0.1');
   return {
     app,
