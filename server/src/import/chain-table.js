@@ -1,0 +1,126 @@
+/**
+ * The chains whose records are matched across sources and given an English name.
+ * `hasOutlet` and `hasWifi` mean "at most branches"; docs/import-formats.md gives their basis.
+ */
+export const CHAINS = [
+  {
+    names: ['デニーズ'],
+    nameEn: "Denny's",
+    wikidataId: 'Q11320661',
+    category: 'family_restaurant',
+    hasOutlet: true,
+    hasWifi: true,
+  },
+  {
+    names: [
+      'ルノアール',
+      '喫茶室ルノアール',
+      '銀座ルノアール',
+      'カフェ・ルノアール',
+    ],
+    nameEn: 'Renoir',
+    wikidataId: 'Q11649991',
+    category: 'cafe',
+    hasOutlet: true,
+  },
+  {
+    names: ['エクセルシオールカフェ', 'エクセルシオール'],
+    nameEn: 'Excelsior Caffe',
+    wikidataId: 'Q11289828',
+    category: 'cafe',
+    hasOutlet: true,
+  },
+  {
+    names: ['びっくりドンキー'],
+    nameEn: 'Bikkuri Donkey',
+    wikidataId: 'Q11276815',
+    category: 'family_restaurant',
+    hasOutlet: true,
+  },
+  {
+    names: ['コメダ珈琲店', 'コメダ珈琲', '珈琲所コメダ珈琲店', 'コメダ'],
+    nameEn: "Komeda's Coffee",
+    wikidataId: 'Q11302679',
+    category: 'cafe',
+    hasOutlet: true,
+    hasWifi: true,
+  },
+  {
+    names: ['カフェ・ベローチェ', 'ベローチェ'],
+    nameEn: 'Caffe Veloce',
+    wikidataId: 'Q11294597',
+    category: 'cafe',
+    hasOutlet: true,
+  },
+  {
+    names: ['タリーズコーヒー', 'タリーズ', "Tully's"],
+    nameEn: "Tully's Coffee",
+    wikidataId: 'Q3541983',
+    category: 'cafe',
+    hasOutlet: true,
+    hasWifi: true,
+  },
+  ...createChains('cafe', [
+    [
+      'Doutor Coffee',
+      ['ドトールコーヒーショップ', 'ドトールコーヒー', 'ドトール'],
+      'Q11322732',
+    ],
+    ['Doutor Coffee Farm', ['ドトール珈琲農園']],
+    ['Doutor Coffee-ten', ['ドトール珈琲店']],
+    ['Doutor Kitchen', ['ドトールキッチン']],
+    ['Doutor Park Cafe', ['ドトールパークカフェ']],
+    ['Doutor Stand', ['ドトールスタンド']],
+    ['Aux Bacchanales', ['オーバカナル']],
+    ['Cafe Colorado', ['カフェコロラド'], 'Q141274050'],
+    ['Cafe de Crie', ['カフェ・ド・クリエ'], 'Q131692144'],
+    ['Cafe La Mille', ['カフェラミル']],
+    ['Cafe Lexcel', ['カフェレクセル']],
+    ['Hoshino Coffee', ['星乃珈琲店'], 'Q88396880'],
+    ['Kanno Coffee', ['神乃珈琲']],
+    ["Le Salon de Nina's", ['ルサロンドニナス']],
+    ['Mauka Meadows', ['マウカメドウズ']],
+    ['Pronto', ['プロント'], 'Q11336224'],
+    ['St. Marc Cafe', ['サンマルクカフェ'], 'Q11305988'],
+    ['Starbucks', ['スターバックス', 'スターバックスコーヒー'], 'Q37158'],
+    ['Ueshima Coffee House', ['上島珈琲店'], 'Q96152143'],
+    ['Vie de France', ['ヴィ・ド・フランス']],
+  ]),
+  ...createChains('family_restaurant', [
+    ['Bamiyan', ['バーミヤン'], 'Q11328598'],
+    ["Coco's", ['ココス'], 'Q11301951'],
+    ['Gusto', ['ガスト'], 'Q87724117'],
+    ["Jonathan's", ['ジョナサン'], 'Q11310628'],
+    ['Joyfull', ['ジョイフル'], 'Q11310517'],
+    ['Royal Host', ['ロイヤルホスト'], 'Q11120884'],
+    ['Saizeriya', ['サイゼリヤ'], 'Q886564'],
+    ['Steak Gusto', ['ステーキガスト'], 'Q92599119'],
+    ['Syabu-Yo', ['しゃぶ葉'], 'Q67710247'],
+    ['Yumean', ['夢庵'], 'Q11253593'],
+  ]),
+  ...createChains('fast_food', [
+    ['Burger King', ['バーガーキング'], 'Q177054'],
+    ['Freshness Burger', ['フレッシュネスバーガー'], 'Q5503087'],
+    ['KFC', ['ケンタッキーフライドチキン'], 'Q524757'],
+    ['Kitchen Origin', ['キッチンオリジン'], 'Q92658990'],
+    ['Lotteria', ['ロッテリア'], 'Q249525'],
+    ["McDonald's", ['マクドナルド'], 'Q38076'],
+    ['Mister Donut', ['ミスタードーナツ'], 'Q1065819'],
+    ['Mos Burger', ['モスバーガー'], 'Q1204169'],
+    ['Subway', ['サブウェイ'], 'Q244457'],
+    [
+      "Wendy's First Kitchen",
+      ['ウェンディーズ・ファーストキッチン'],
+      'Q108525603',
+    ],
+  ]),
+];
+
+function createChains(category, rows) {
+  return rows.map(([nameEn, names, wikidataId]) => ({
+    names,
+    nameEn,
+    wikidataId,
+    category,
+  }));
+}

@@ -1,0 +1,67 @@
+import { LRUCache } from 'lru-cache';
+import { addDays } from './dates.js';
+import { parseJapaneseSchedule } from './hours/japanese-hours.js';
+import { parseOsmSchedule } from './hours/osm-hours.js';
+import { SOURCE_KINDS } from './source-record.js';
+import { quoteValue } from './text.js';
+
+const MAX_CHECK_AGE_DAYS = 2 * 365;
+const MAX_CACHED_TEXT_COUNT = 50_000;
+
+const UNKNOWN_SCHEDULE = {
+  hours: [],
+  holidayHours: null,
+  closedDays: { weekdays: [], irregular: false, note: null },
+  hoursNote: null,
+};
+
+// A chain's stores share few texts, and `opening_hours` is slow.
+const osmSchedulesByText = new LRUCache({
+  max: MAX_CACHED_TEXT_COUNT,
+  memoMethod: text => parseOsmSchedule(text),
+});
+
+export function formatHoursWarning(origin, hoursText) {
+  return `${origin}: cannot parse the hours ${quoteValue(hoursText)}, so they are unknown.`;
+}
+
+/** The schedule's `hoursNote` has the text that the parser kept, then the row's own note. */
+export function parseCsvSchedule({ hoursText, closedDaysText, hoursNote }) {
+  const schedule = parseJapaneseSchedule({
+    hoursText: hoursText ?? '',
+    closedDaysText: closedDaysText ?? '',
+  });
+  const notes = new Set([schedule.hoursNote, hoursNote].filter(Boolean));
+  return { ...schedule, hoursNote: [...notes].join('\n') || null };
+}
+
+/** Returns `{hours, holidayHours, closedDays, hoursNote}` for a source record. */
+export function getRecordSchedule(record, { today, summary }) {
+  const schedule = parseRecordSchedule(record);
+  if (record.origin && record.hoursText && schedule.hours.length === 0) {
+    summary.warnings.push(formatHoursWarning(record.origin, record.hoursText));
+  }
+  // Many chains have ended late-night service since their stores were mapped.
+  const isOutdated =
+    record.kind === SOURCE_KINDS.openStreetMap &&
+    isOpenPastMidnight(schedule) &&
+    (record.hoursCheckDate ?? '') < addDays(today, -MAX_CHECK_AGE_DAYS);
+  return isOutdated
+    ? { ...UNKNOWN_SCHEDULE, hoursNote: record.hoursText }
+    : schedule;
+}
+
+function parseRecordSchedule(record) {
+  if (record.kind === SOURCE_KINDS.csv) {
+    return parseCsvSchedule(record);
+  }
+  return record.hoursText
+    ? osmSchedulesByText.memo(record.hoursText)
+    : UNKNOWN_SCHEDULE;
+}
+
+function isOpenPastMidnight({ hours, holidayHours }) {
+  return [...hours, ...(holidayHours ?? [])].some(
+    ({ open, close }) => open === '00:00' || close > '24:00',
+  );
+}
