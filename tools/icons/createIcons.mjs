@@ -2,7 +2,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
-import which from 'which';
+import { findChromium } from '../../dev/scripts/prerequisites.mjs';
 
 const PROJECT_ROOT = path.resolve(import.meta.dirname, '../..');
 const ANDROID_RESOURCES = path.join(PROJECT_ROOT, 'android/app/src/main/res');
@@ -78,7 +78,7 @@ async function writeBitmap(page, pathData, { outputPath, size, style }) {
 }
 
 const browser = await chromium.launch({
-  executablePath: await which('chromium'),
+  executablePath: findChromium(),
 });
 try {
   const page = await browser.newPage();
