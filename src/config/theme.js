@@ -40,6 +40,14 @@ export const PIN_COLORS = {
   mark: '#000C29',
 };
 
+/** The paired colour names of badges and toasts. */
+export const TONE_COLORS = {
+  open: { background: 'open', color: 'onOpen' },
+  closed: { background: 'closed', color: 'onClosed' },
+  info: { background: 'primaryContainer', color: 'onPrimaryContainer' },
+  warning: { background: 'warning', color: 'onWarning' },
+};
+
 const LIGHT_COLORS = {
   primary: '#002682',
   onPrimary: '#FFFFFF',

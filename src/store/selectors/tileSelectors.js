@@ -106,9 +106,8 @@ export const selectSearchLoadStatus = state =>
       : getMissingKeys(state, selectRequiredTileKeys(state)),
   );
 
-/** The oldest `fetchedAt` among the tiles shown while offline; otherwise null. */
-export function selectOfflineDataTimestamp(state) {
-  const tileKeys = selectRequiredTileKeys(state);
+/** The oldest `fetchedAt` among `tileKeys` while they cannot be refreshed; otherwise null. */
+export function selectOfflineDataTimestamp(state, tileKeys) {
   if (
     !selectIsDisconnected(state) &&
     !tileKeys.some(tileKey => state.tiles.failures[tileKey])
