@@ -7,13 +7,9 @@ import {
   WEEKDAYS,
   listDayRange,
 } from './days.js';
-import {
-  MINUTES_PER_DAY,
-  containsAll,
-  overlapsAny,
-  parseClockTime,
-} from './intervals.js';
+import { MINUTES_PER_DAY, containsAll, overlapsAny } from './intervals.js';
 import { MAX_TEXT_LENGTH, cleanSourceText } from './source-text.js';
+import { parseInterval } from './times.js';
 
 const LOCATION = { address: { country_code: 'jp' } };
 /** Warnings with which `opening_hours` reports a guess, as for `4-3`. */
@@ -23,6 +19,10 @@ const GUESS_WARNING_TYPES = [
   'without_minutes',
 ];
 
+/** Excludes comments, which are never weekly and which the library can print to the console. */
+const SUPPORTED_CHARACTERS = /^[\w ,;:.+/[\]~\p{Dash}]+$/u;
+
+const ALL_DAY_RANGES = ['24/7', '00:00-00:00'];
 const WEEKDAY_NAMES = ['Su', 'Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa'];
 const HOLIDAY_SELECTORS = {
   PH: HOLIDAY,
@@ -39,7 +39,7 @@ const WEEKLY_RULE = new RegExp(
 );
 const OCCASIONAL_DAY = `(?:${WEEKDAY}\\[-?\\d(?:,-?\\d)?\\]|Dec (?:29|3[01])|(?:Jan |(?<=Jan 0\\d-))0[1-4])`;
 const OCCASIONAL_CLOSURE_RULE = new RegExp(
-  `^${OCCASIONAL_DAY}(?:[,-]${OCCASIONAL_DAY})* (?:off|closed)$|^PH [+-]1 day off$`,
+  `^(?!.*Jan \\d\\d-Dec)${OCCASIONAL_DAY}(?:[,-]${OCCASIONAL_DAY})* (?:off|closed)$|^PH [+-]1 day off$`,
 );
 const OSM_KEYWORD = new RegExp(`\\b(?:${WEEKDAY}|PH)\\b|^24/7`);
 
@@ -74,13 +74,14 @@ export function parseOsmHours(text) {
   return { week, irregular, hasRemarks: irregular };
 }
 
-/** Returns the rules of `text` in canonical spelling, or null if it is invalid or ambiguous. */
-function listCanonicalRules(text) {
-  if (text.length > MAX_TEXT_LENGTH) {
+/** Returns the rules of `sourceText` in canonical spelling, or null if it is invalid or ambiguous. */
+function listCanonicalRules(sourceText) {
+  const text = sourceText.normalize('NFKC').replace(/\s+/g, ' ');
+  if (text.length > MAX_TEXT_LENGTH || !SUPPORTED_CHARACTERS.test(text)) {
     return null;
   }
   try {
-    const value = new OpeningHours(text.normalize('NFKC'), LOCATION);
+    const value = new OpeningHours(text, LOCATION);
     const warnings = value.getStructuredWarnings();
     if (warnings.some(({ type }) => GUESS_WARNING_TYPES.includes(type))) {
       return null;
@@ -104,7 +105,7 @@ function applyRule(week, { text, isAdditional }) {
     return false;
   }
   const intervals = groups.times?.split(',').map(parseTimeRange) ?? [];
-  if (intervals.some(({ open, close }) => open >= close)) {
+  if (intervals.includes(null)) {
     return false;
   }
   const days = groups.selectors?.split(',').flatMap(parseSelector) ?? WEEKDAYS;
@@ -137,9 +138,7 @@ function parseSelector(selector) {
 }
 
 function parseTimeRange(text) {
-  if (text === '24/7') {
-    return { open: 0, close: MINUTES_PER_DAY };
-  }
-  const [open, close] = text.split('-').map(parseClockTime);
-  return { open, close: close > open ? close : close + MINUTES_PER_DAY };
+  return ALL_DAY_RANGES.includes(text)
+    ? { open: 0, close: MINUTES_PER_DAY }
+    : parseInterval(...text.split('-'));
 }

@@ -4,6 +4,7 @@ import {
   compilePattern,
   createRewriteStep,
   filterByType,
+  hasType,
   replaceMatches,
 } from './tokens.js';
 
@@ -41,13 +42,18 @@ export const arrangeLabels = createRewriteStep([
   ],
   // 7:00~17:00(カフェ)
   [
-    'range bracketOpen service bracketClose (?= separator | $)',
+    'range bracketOpen service only? bracketClose (?= separator | $ | range bracketOpen service)',
     ([range, , service]) => [service, range],
   ],
   // 7:00~22:00(平日) 8:00~21:00(土日祝)
   [`^ (${RANGES_THEN_LABEL} separator*)+ (?! .* range)`, moveLabelsForward],
   // 【平日】, 【定休日】
-  ['bracketOpen (days | closed | service) bracketClose', match => [match[1]]],
+  ['bracketOpen (days | closed) bracketClose', removeBrackets],
+  // Between two ranges, a service labels the second only if the first has a label of its own.
+  [
+    '((?<! range) | (?<= service .{1,12})) bracketOpen service bracketClose',
+    removeBrackets,
+  ],
   // 水曜定休, 定休日:水曜, "土 -". In 第3水曜・木曜, the ordinal may apply to both days.
   [
     `(?<! nthWeekday comma?) ${CLOSED_DAYS} only? closed (?! possibility | word | except | facilityRule)
@@ -55,7 +61,18 @@ export const arrangeLabels = createRewriteStep([
       | closed sentenceEnd? ${CLOSED_DAYS} (?= boundary | $) (?! boundary range)`,
     createClosure,
   ],
+  // 月曜定休(祝日の場合は翌日)
+  [
+    'closure bracketOpen holidayCondition (word | days | closed){0,8} bracketClose',
+    ([closure]) => [closure],
+  ],
+  // 定休日:不定休
+  ['closed sentenceEnd? irregular', match => filterByType(match, 'irregular')],
 ]);
+
+function removeBrackets(match) {
+  return match.slice(1, -1);
+}
 
 function joinLabels(match) {
   const text = filterByType(match, 'days')
@@ -88,7 +105,13 @@ function excludeDays(included, excluded) {
 function moveLabelsForward(match) {
   const [{ label }, ...otherLabels] = filterByType(match, 'days');
   const dayCount = label.days.filter(isWeekday).length;
-  if (otherLabels.length === 0 && dayCount < MIN_LONE_TRAILING_DAY_COUNT) {
+  // 11:00~14:00、17:00~22:00(平日のみ)
+  const mayLimitLastRange =
+    hasType(match, 'only') && filterByType(match, 'range').length > 1;
+  if (
+    otherLabels.length === 0 &&
+    (dayCount < MIN_LONE_TRAILING_DAY_COUNT || mayLimitLastRange)
+  ) {
     return match;
   }
   return replaceMatches(match, RANGES_THEN_LABEL_PATTERN, pair => [
@@ -98,6 +121,15 @@ function moveLabelsForward(match) {
 }
 
 function createClosure(match) {
-  const days = filterByType(match, 'days').flatMap(({ label }) => label.days);
-  return [{ type: 'closure', days }];
+  const labels = filterByType(match, 'days').map(token => token.label);
+  if (labels.some(label => label.impliesSaturday)) {
+    return match;
+  }
+  return [
+    {
+      type: 'closure',
+      days: labels.flatMap(label => label.days),
+      namesStore: match.some(({ text }) => /^[定店]休/.test(text)),
+    },
+  ];
 }

@@ -13,7 +13,7 @@ import {
 } from './tokens.js';
 
 const NO_CLOSURE_TEXT =
-  /^[\p{Dash}ー]$|(?<=^|\s)(?:特に)?(?:なし|無し?|ありません|none)(?=$|[\s(（])/giu;
+  /^[\p{Dash}ー]$|(?<=^|\s)(?:特に)?(?:なし|無し?|ありません|毎日営業|none)(?=$|[\s(（])/giu;
 
 const ITEM_START = '(?<= ^ | boundary | space)';
 const ITEM_TOKEN = '((?! boundary | space) .)';
@@ -38,23 +38,42 @@ const removeConditionalDays = createRewriteStep([
     `holidayCondition (comma | space){0,2} (business word? (comma | space){0,2})? ${ITEM_TOKEN}*`,
     () => [{ type: 'space' }, IRREGULAR_TOKEN],
   ],
-  // 日曜日に休む場合あり
+  // 日曜日に休む場合あり, 主に月曜, 変更の場合あり
   [
-    `${ITEM_TOKEN}+`,
-    item => (hasType(item, 'possibility') ? [IRREGULAR_TOKEN] : item),
+    `(days? (closed | change | business | suspension) word?)? possibility days?`,
+    () => [IRREGULAR_TOKEN],
+  ],
+  // In 日比谷シャンテに準ずる, the day character starts a name.
+  [
+    'days (?= word (word | business | closed){0,20} facilityRule)',
+    ([token]) => [token.text.length === 1 ? { ...token, type: 'word' } : token],
   ],
 ]);
 
-// In 第3水曜・木曜, the ordinal may apply to both days.
-const AMBIGUOUS_ORDINAL = compilePattern('nthWeekday comma days');
+const CLOSURE_LIMIT_TYPES = [
+  'days',
+  'date',
+  'annualDate',
+  'nthWeekday',
+  'irregular',
+  'facilityRule',
+  'noClosure',
+];
+
+const ORDINAL_THEN_DAYS = compilePattern('nthWeekday comma days');
+const PARTIAL_CLOSURE = compilePattern(
+  'days closed? space? bracketOpen subset',
+);
 const WEEKLY_CLOSURE = compilePattern(
   `${ITEM_START} closed? days only? closed? (?= boundary | space | $)`,
 );
 const UNSUPPORTED = compilePattern(
-  `days | time | suspension | closes | change | date space? (dash | from | until) | ^ closed $`,
+  'days | vagueDays | time | suspension | closes | change | date space? (dash | from | until)',
 );
 // ビル休館日
-const OTHER_CLOSURE = compilePattern('(word | date) closed');
+const OTHER_CLOSURE = compilePattern(
+  '(word | date) closed | date (boundary | $)',
+);
 const PLAIN_CLOSED_DAYS = compilePattern(
   '^ (days | closed | noClosure | irregular | filler | space | boundary)* $',
 );
@@ -74,7 +93,9 @@ export function parseClosedDays(text) {
     findMatches(tokens, WEEKLY_CLOSURE).flat(),
     'days',
   );
-  const { days } = parseDayLabel(labels.map(label => label.text).join('・'));
+  const { days, impliesSaturday } = parseDayLabel(
+    labels.map(label => label.text).join('・'),
+  );
   const otherTokens = replaceMatches(tokens, WEEKLY_CLOSURE, () => []);
   const isPlain =
     matchesPattern(sourceTokens, PLAIN_CLOSED_DAYS) && days.every(isWeekday);
@@ -86,10 +107,26 @@ export function parseClosedDays(text) {
       days.some(day => day > HOLIDAY),
     note: isPlain ? null : text,
     invalidatesHours:
+      impliesSaturday ||
+      isUndatedClosure(tokens) ||
       matchesPattern(otherTokens, UNSUPPORTED) ||
-      findMatches(tokens, AMBIGUOUS_ORDINAL).some(
-        ([, comma, label]) =>
-          comma.text === '・' && !label.text.startsWith('祝'),
-      ),
+      matchesPattern(tokens, PARTIAL_CLOSURE) ||
+      findMatches(tokens, ORDINAL_THEN_DAYS).some(mayShareOrdinal),
   };
+}
+
+/** True for a text such as 現在休業しています, which does not limit the closure to any days. */
+function isUndatedClosure(tokens) {
+  return (
+    filterByType(tokens, 'closed').some(({ text }) => !text.endsWith('日')) &&
+    !hasType(tokens, ...CLOSURE_LIMIT_TYPES)
+  );
+}
+
+/** In 第3水曜・木曜 and 第2土、日, the ordinal may apply to both days. */
+function mayShareOrdinal([nthWeekday, comma, label]) {
+  return (
+    !label.text.startsWith('祝') &&
+    (comma.text === '・' || !nthWeekday.text.includes('曜'))
+  );
 }

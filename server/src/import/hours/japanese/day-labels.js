@@ -3,6 +3,7 @@ import {
   DAY_BEFORE_HOLIDAY,
   HOLIDAY,
   MONDAY_TO_FRIDAY,
+  SATURDAY,
   SUNDAY,
   WEEKDAYS,
   WEEKDAY_CHARACTERS,
@@ -23,6 +24,7 @@ const DAYS_BY_NAME = {
   祝前日: [DAY_BEFORE_HOLIDAY],
   祝前: [DAY_BEFORE_HOLIDAY],
   祝日の翌日: [DAY_AFTER_HOLIDAY],
+  祝日後: [DAY_AFTER_HOLIDAY],
   祝後日: [DAY_AFTER_HOLIDAY],
   振替休日: [HOLIDAY],
   祝祭日: [HOLIDAY],
@@ -42,7 +44,8 @@ export const HOLIDAY_CONDITION_PATTERN =
 const WEEKDAY = `([${WEEKDAY_CHARACTERS}])(?:曜(?:日(?!曜))?)?`;
 const RANGE_END = ` ?(?:~|から) ?(?:${WEEKDAY}|(祝)(?![前後])日?)(?:まで)?`;
 const NAMES = Object.keys(DAYS_BY_NAME).join('|');
-const ITEM = `(?!${HOLIDAY_CONDITION_PATTERN}|日本|月[末初額]|月に?\\d回)(?:(${NAMES})|${WEEKDAY}(?:${RANGE_END})?)`;
+const OTHER_WORDS = '日本|日によ|月[末初額間]|月に?\\d回';
+const ITEM = `(?!${HOLIDAY_CONDITION_PATTERN}|${OTHER_WORDS})(?:(${NAMES})|${WEEKDAY}(?:${RANGE_END})?)`;
 const ITEMS = new RegExp(ITEM, 'g');
 
 export const DAY_LABEL_PATTERN = `${ITEM}(?:[・と.]?${ITEM}){0,15}`;
@@ -51,11 +54,15 @@ export const DAY_LABEL_PATTERN = `${ITEM}(?:[・と.]?${ITEM}){0,15}`;
 export function parseDayLabel(text) {
   const items = [...text.matchAll(ITEMS)];
   const names = items.map(([, name]) => name);
+  const namesWeekendDay = items
+    .filter(([, name]) => name !== '休日')
+    .flatMap(listItemDays)
+    .some(day => day === SATURDAY || day === SUNDAY);
   return {
     days: [...new Set(items.flatMap(listItemDays))],
     excludesHolidays: names.includes('平日'),
     // 休日 includes Saturday only in a text that gives Saturday no hours of its own.
-    impliesSaturday: names.includes('休日'),
+    impliesSaturday: names.includes('休日') && !namesWeekendDay,
   };
 }
 

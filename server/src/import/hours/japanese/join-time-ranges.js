@@ -1,5 +1,5 @@
 import { MINUTES_PER_DAY } from '../intervals.js';
-import { parseInterval } from './times.js';
+import { parseInterval } from '../times.js';
 import { createRewriteStep, filterByType } from './tokens.js';
 
 /** Joins times into `range` tokens, and into `gap` tokens where the seats are closed. */

@@ -16,8 +16,9 @@ const REPLACEMENTS = [
   [/(?<![a-z])fri(?:days?)?(?![a-z])\.?/g, '金曜'],
   [/(?<![a-z])sat(?:urdays?)?(?![a-z])\.?/g, '土曜'],
   [/(?<![a-z])sun(?:days?)?(?![a-z])\.?/g, '日曜'],
-  [/\bweekdays?\b/g, '平日'],
-  [/\bweekends?\b/g, '土日'],
+  [/\bweekdays?\b|平 日/g, '平日'],
+  // Elsewhere, 週末 may include Friday.
+  [/\bweekends?\b|週末(?<=平日[^]{0,60})/g, '土日'],
   [/\b(?:public |national )?hol(?:idays?)?\b\.?/g, '祝日'],
   [/\b(?:daily|every ?day)\b/g, '毎日'],
   [/\bnoon\b|正午/g, '12:00'],

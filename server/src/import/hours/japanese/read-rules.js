@@ -15,6 +15,8 @@ const SCOPES_BY_SERVICE = {
   offPremises: 'offPremises',
 };
 
+const TOKEN_RULE_TYPES = ['closure', 'gap', 'change'];
+
 const SERVICES = '(service separator{0,3}){1,3}';
 const DAYS = 'days only? separator{0,3}';
 const RANGES = `(range ((comma | sentenceEnd){0,3} range)*
@@ -48,10 +50,14 @@ export function readRules(tokens) {
       const rule = readHoursRule(statement, scopeStack.pop());
       scopeStack.push(rule.scope);
       rules.push(rule);
-    } else if (statement.length > 1) {
-      rules.push(readTimeRule(statement));
-    } else if (['closure', 'gap', 'change'].includes(type)) {
-      rules.push(statement[0]);
+    } else if (statement.length > 1 || TOKEN_RULE_TYPES.includes(type)) {
+      const rule =
+        statement.length > 1 ? readTimeRule(statement) : statement[0];
+      // In "ランチ 11:00~14:00(土日休み)", the exception may apply to the service alone.
+      if (scopeStack.at(-1) !== 'store' && !rule.namesStore) {
+        return null;
+      }
+      rules.push(rule);
     } else if (type === 'bracketOpen') {
       scopeStack.push(scopeStack.at(-1));
     } else if (type === 'bracketClose' && scopeStack.length > 1) {

@@ -13,6 +13,8 @@ const LAST_ORDER = `${ORDER_ITEMS} (
   lastOrder ${ORDER_ITEMS} ${LAST_ORDER_TIME} (comma? orderItem ${LAST_ORDER_TIME} (?! lastOrder)){0,3}
   | ${LAST_ORDER_TIME}? lastOrder)`;
 
+const LOOKAHEAD_TOKEN_COUNT = 4;
+
 const CLAUSE = compilePattern(
   '(?<= ^ | boundary) ((?! boundary | range | gap | closure) .)+ (?= boundary | $)',
 );
@@ -21,11 +23,18 @@ const UNSEPARATED_CLAUSE = compilePattern(
   '(?<= range | closure) (irregular | phrase | days word* menu+) (?= boundary | $)',
 );
 const SERVING_DEADLINE = compilePattern(
-  '^ (meal | orderItem) (dash time | time until) $',
+  '^ (meal | orderItem | offPremises) (dash time | time until) $',
+);
+const POSSIBLE_CHANGE_ON_DAYS = compilePattern(
+  '^ days (closed | change | restriction) word? possibility $',
+);
+const CLOSURE_NOTICE = compilePattern('change closed (?! word? possibility)');
+const EXCEPTION = compilePattern(
+  '^ comma (closure | days only? (time | dash))',
 );
 const FREE_TEXT = compilePattern('^ (word | phrase | number | orderItem)+ $');
 const IRREGULAR_CLOSURE = compilePattern(
-  'irregular | nthWeekday | closed (filler | word){0,4} (possibility | facilityRule)',
+  'irregular | nthWeekday | holidayCondition | closed (filler | word){0,4} (possibility | facilityRule)',
 );
 const PLAIN_HOURS = compilePattern(
   `^ (space | filler | business | noClosure | boundary | days | except | only | closed
@@ -44,7 +53,10 @@ export const removeFillers = createRewriteStep([
 /** Removes last-order times, which do not close the seats. */
 export const removeLastOrders = createRewriteStep([
   // ※平日のみ30分前ラストオーダー
-  [`(?<= boundary) days only? ${LAST_ORDER} (?= boundary | $)`, removeMatch],
+  [
+    `(?<= boundary) days (comma days){0,6} only? ${LAST_ORDER} (?= boundary | $)`,
+    removeMatch,
+  ],
   [LAST_ORDER, removeMatch],
   [EMPTY_BRACKETS, removeMatch],
 ]);
@@ -57,19 +69,31 @@ export function removeRemarks(tokens) {
   const result = replaceMatches(tokens, CLAUSE, (clause, index) => {
     // A clause before further times may be their heading, unless it is marked as an aside.
     const mayBeHeading =
-      index < lastRangeIndex && !isAside(tokens, index, clause);
-    return !mayBeHeading && isHarmlessRemark(clause) ? [] : clause;
+      index < lastRangeIndex &&
+      !hasType(clause, 'except') &&
+      !isAside(tokens, index, clause);
+    // モーニングは11時まで、土日は12時まで
+    const hasException =
+      hasType(clause, 'time') &&
+      matchesPattern(listNextTokens(tokens, index, clause), EXCEPTION);
+    return !mayBeHeading && !hasException && isHarmlessRemark(clause)
+      ? []
+      : clause;
   });
   return removeEmptyBrackets(
     replaceMatches(result, UNSEPARATED_CLAUSE, removeMatch),
   );
 }
 
+function listNextTokens(tokens, index, clause) {
+  const endIndex = index + clause.length;
+  return tokens.slice(endIndex, endIndex + LOOKAHEAD_TOKEN_COUNT);
+}
+
 /** True for a clause after ※ or in a bracket after times, unless unlabelled times follow it. */
 function isAside(tokens, index, clause) {
   const previousType = tokens[index - 1]?.type;
-  const endIndex = index + clause.length;
-  const nextTokens = tokens.slice(endIndex, endIndex + 3);
+  const nextTokens = listNextTokens(tokens, index, clause);
   if (hasType(nextTokens, 'range') && !hasType(nextTokens, 'days')) {
     return false;
   }
@@ -82,25 +106,46 @@ function isAside(tokens, index, clause) {
 
 function isHarmlessRemark(clause) {
   const has = (...types) => hasType(clause, ...types);
-  if (has('suspension', 'date', 'offPremises', 'dineIn')) {
+  // モーニングは11時まで
+  if (matchesPattern(clause, SERVING_DEADLINE)) {
+    return true;
+  }
+  if (
+    has('suspension', 'date', 'offPremises', 'dineIn') ||
+    matchesPattern(clause, CLOSURE_NOTICE)
+  ) {
     return false;
   }
   // 営業時間は変更になる場合があります
   if (has('possibility')) {
-    return !has('time');
+    return (
+      !has('time', 'days', 'only') ||
+      matchesPattern(clause, POSSIBLE_CHANGE_ON_DAYS)
+    );
   }
-  // 施設に準ずる, 年末年始を除く, 不定休
-  if (has('facilityRule', 'annualDate', 'irregular')) {
-    return !has('time', 'days');
+  if (has('vagueDays')) {
+    return false;
+  }
+  // 祝日の場合は翌日
+  if (has('holidayCondition')) {
+    return !has('time') && clause[0].type === 'holidayCondition';
+  }
+  // 年末年始を除く
+  if (has('annualDate')) {
+    return has('closed', 'except', 'change') && !has('time', 'days');
+  }
+  // 施設に準ずる, 不定休
+  if (has('facilityRule', 'irregular')) {
+    return !has('time', 'days', 'only', 'restriction');
   }
   // 10時まではモーニングメニューのみ
   if (has('menu')) {
-    return !has('closed', 'closes', 'opens', 'change', 'restriction');
+    return (
+      !has('closed', 'closes', 'opens', 'change', 'restriction') &&
+      !(has('days') && has('only', 'time'))
+    );
   }
-  return (
-    matchesPattern(clause, SERVING_DEADLINE) ||
-    matchesPattern(clause, FREE_TEXT)
-  );
+  return matchesPattern(clause, FREE_TEXT);
 }
 
 /** True if the tokens of a whole text say more than days and times. */

@@ -1,4 +1,4 @@
-import { HOLIDAY, SATURDAY, SUNDAY, WEEKDAYS } from '../days.js';
+import { HOLIDAY, SATURDAY, SUNDAY, WEEKDAYS, isWeekday } from '../days.js';
 import { subtractDailyGap } from '../intervals.js';
 import { listLabelledDays, resolveStoreHours } from './store-hours.js';
 import { filterByType, hasType } from './tokens.js';
@@ -60,7 +60,7 @@ function omitsHolidays(week, rules) {
 
 function hasAmbiguousServiceRules(rules, storeWeek) {
   const hoursRules = filterByType(rules, 'hours');
-  if (hoursRules.length === 0 || !isServiceRule(hoursRules[0])) {
+  if (hoursRules[0]?.scope !== 'meal') {
     return false;
   }
   // In "ランチ 平日 11:00~14:00 ディナー 17:00~22:00", the days of the dinner are unknown.
@@ -84,7 +84,8 @@ function addMealHours(storeWeek, serviceRules) {
       rule.label?.days ?? (storeDays.length > 0 ? storeDays : WEEKDAYS);
     const storeIntervals = days.flatMap(day => storeWeek[day] ?? []);
     if (storeIntervals.length > 0) {
-      if (!isPartOfStoreHours(rule, storeIntervals)) {
+      const addsDays = days.some(day => isWeekday(day) && !storeWeek[day]);
+      if (addsDays || !isPartOfStoreHours(rule, storeIntervals)) {
         return null;
       }
     } else if (rule.scope === 'meal' && storeDays.length < WEEKDAYS.length) {

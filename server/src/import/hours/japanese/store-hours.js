@@ -1,6 +1,6 @@
 import { WEEKDAYS, isWeekday } from '../days.js';
 import { containsAll, formatClockTime, overlapsAny } from '../intervals.js';
-import { parseInterval } from './times.js';
+import { parseInterval } from '../times.js';
 
 /**
  * Applies the rules for the store's own hours in order: the regular ones, then those after a

@@ -1,6 +1,6 @@
 import { WEEKDAY_CHARACTERS } from '../days.js';
 import { DAY_LABEL_PATTERN, HOLIDAY_CONDITION_PATTERN } from './day-labels.js';
-import { TIME_PATTERN } from './times.js';
+import { TIME_PATTERN } from '../times.js';
 
 const DAY = `[${WEEKDAY_CHARACTERS}]`;
 const EXISTS = '[がも]?(?:あり(?:ます)?|有り?|ある|ございます)';
@@ -15,7 +15,7 @@ export const VOCABULARY = {
   allDay: '24 ?(?:時間|hours?|hrs?|h(?![a-z]))|終日営業',
   // Phrases that contain a keyword but restrict nothing.
   phrase:
-    '夜1[02]時以降入店可|(?:ランチ|日曜|深夜|朝食|始発まで)営業(?! ?[:\\d時])' +
+    '夜1[02]時以降入店可|売り?切れ?次第終了|(?:ランチ|日曜|深夜|朝食|始発まで)営業(?! ?[:\\d時])' +
     `|(?:テイクアウト|ドライブスルー|デリバリー)(?:可能?|${EXISTS})|0\\d{1,3}~\\d{2,4}~\\d{3,4}`,
   time: TIME_PATTERN,
   minutesBeforeClose:
@@ -24,20 +24,20 @@ export const VOCABULARY = {
   annualDate:
     `${NEW_YEAR_DATE}(?: ?[~・] ?(?:${NEW_YEAR_DATE}|[2-5]日?(?![\\d/月:時])))?` +
     '|年末・?年始|年末|年始|元[旦日]|大晦日|お?正月|三が日|お?盆|夏[季期]休[業暇]|gw|ゴールデンウ[ィイ]ーク',
-  nthWeekday: `(?:毎月)?(?:第 ?[1-5一二三四五](?:[・,、. ]{0,2}第?[1-5一二三四五]){0,3}週?|隔週|最終|月末)の? ?${DAY}(?:曜日?)?`,
+  nthWeekday: `(?:毎月)?(?:第 ?[1-5一二三四五](?:[・,、./ ]{0,2}第?[1-5一二三四五]){0,3}週?|隔週|最終|月末)の? ?${DAY}(?:曜日?)?`,
   noClosure:
-    '年中無休|無休|(?:定休日?|休業日|店休日|休み)[ :は]{0,3}(?:なし|無し)|365日',
+    '年中無休|無休|(?:定休日?|休業日|店休日|休み)[ :は\\n]{0,3}(?:なし|無し|(?:年中)?無休)|365日',
   date: '\\d{4}[/.~]\\d{1,2}[/.~]\\d{1,2}|\\d{4}年|\\d{1,2}(?:/\\d{1,2}|月(?:\\d{1,2}日)?|日)',
   number: '\\d+',
 
   irregular: `不定休日?|不定期休?|臨時休[業館]日?(?:${EXISTS}|(?=の場合|の可能性|を除))|irregular(?: 祝日)?`,
   suspension:
     '休[業館店止]中|(?:一時|長期|臨時|冬[季期]間?)(?:休|閉)|営業を?[休停中]止|営業して(?:おり|い)ません' +
-    '|改装|改修|閉業|廃業|閉鎖|移転|(?:オープン|開店)予定|temporar|permanent',
+    '|営業を?終了|見合わ?せ|自粛|無期限|改装|改修|工事中|ため、?(?:休業|お休み)|閉業|廃業|閉鎖|移転|(?:オープン|開店)予定|temporar|permanent',
   holidayCondition: HOLIDAY_CONDITION_PATTERN,
   closed:
     `休日(?=[ :は)]{1,3}(?:${DAY}|[毎第不な年]))` +
-    '|(?:定休|店休|休業|休館|休店)(?:日(?!曜))?|お?休み|休(?![日止前憩])|closed',
+    '|(?:定休|店休|休業|休館|休店)(?:日(?!曜))?|お?休み|休憩|休(?![日止前])|closed',
   days: DAY_LABEL_PATTERN,
   except: '以外|を?除[くき]',
 
@@ -57,23 +57,26 @@ export const VOCABULARY = {
   change: '(?:当面|当分|しばらく)(?:の間)?|(?:店舗)?都合により|変更|短縮|時短',
   possibility: `(?:場合|こと|事|可能性|変動)${EXISTS}|主に`,
   facilityRule: '準(?:ずる|じる|じます|じて|ず|拠)',
-  opens: 'オープン|開店|open(?!ing)',
-  closes: '閉店|クローズ|close',
+  opens: 'オープン|開店(?:時[間刻])?|open(?!ing)',
+  closes: '閉店(?:時[間刻])?|クローズ|close',
   from: 'から|(?<!に)より|from',
   until: 'まで|迄|until|till',
   during: 'の間',
   only: 'のみ|に限り|only',
-  business: '営業(?:時間)?|(?:opening |business )?hours',
+  business: '営業(?:時間|日(?=に|・営業))?|(?:opening |business )?hours',
+  vagueDays: '週末|冬|曜|winter|\\b(?:mo|tu|we|th|fr|sa|su|ph)\\b',
+  // Words that select a part of the days before them: 土曜(隔週).
+  subset: '隔週|第|午[前後]|月に?\\d回',
   // Words that may limit when or to whom the store is open.
   restriction:
-    '[休閉止曜季夏冬春秋]|期間|週末|予約|会員|宿泊|関係者|専[用門]|限定|予定|再開|終了|準備中|工事|貸切' +
-    '|不[可明定]|未定|ません|ない|異な|[一二三四五六七八九十]時|\\?|summer|winter|season|member|reserv|except|soon|\\bnot?\\b',
+    '[休閉止限季夏春秋]|期間|予約|会員|宿泊|関係者|[社職]員|専[用門]|予定|再開|終了|準備中|工事|貸切' +
+    '|不[可明定]|未定|ません|ない|異な|[一二三四五六七八九十]時|\\?|summer|season|member|reserv|except|soon|\\bnot?\\b',
   filler:
-    '(?:と|に)?(?:させて(?:いただ|頂)(?:きます|いております)|(?:いた|致)?します|して(?:おり|い)ます|なります|なる|する)' +
-    '|です|毎週|通常|ただし|但し|[はのをにがもで:"■□●○◆◇▼★☆]|\\b(?:on|at)\\b',
+    '(?:と|に)?(?:させて(?:いただ|頂)(?:きます|いております)|(?:いた|致)?します|して(?:おり|い)ます|行います|なって(?:おり|い)ます|なります|なる|する)' +
+    '|です|にて|共通|毎週|通常|ただし|但し|[はのをにがもで:"■□●○◆◇▼★☆]|\\b(?:on|at)\\b',
 
   dash: '~',
-  comma: '[,、・/|;]',
+  comma: '[,、・/|;]|と(?=第)',
   sentenceEnd: '[\\n。.!]',
   remarkMark: '[※*]',
   bracketOpen: '\\(',

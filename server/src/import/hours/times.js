@@ -2,12 +2,18 @@ import {
   MAX_CLOSE_MINUTES,
   MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
-} from '../intervals.js';
+} from './intervals.js';
 
 const NOON_HOUR = 12;
 const NOON_MINUTES = NOON_HOUR * MINUTES_PER_HOUR;
-/** Without 翌, a later close that precedes its open may be 12-hour notation: 10:00~8:00. */
-const MAX_UNMARKED_NEXT_DAY_MINUTES = 6 * MINUTES_PER_HOUR;
+/**
+ * Without 翌, a close before its open may be 12-hour notation: 9時~5時, 10:00~8:00. It is read as
+ * the next day up to an hour that depends on its notation.
+ */
+const NEXT_DAY_LIMITS = [
+  { notation: /^0/, maxHour: 6 },
+  { notation: /:/, maxHour: 4.5 },
+];
 
 const convertMorningHour = hour => (hour < NOON_HOUR ? hour : NaN);
 const convertAfternoonHour = hour => (hour < NOON_HOUR ? hour + 12 : hour);
@@ -69,6 +75,7 @@ function parseTime(text) {
     isShiftedToAfternoon: convertedHour === Number(hour) + 12,
     isNoonOrMidnight: /^(?:午後|pm) ?12/.test(text),
     suffix,
+    text,
   };
 }
 
@@ -92,21 +99,25 @@ export function parseInterval(openText, closeText) {
     : null;
 }
 
-function resolveCloseMinutes(openTime, { minutes, isMarked }) {
+function resolveCloseMinutes(openTime, { minutes, isMarked, text }) {
   if (minutes > openTime.minutes) {
     return minutes;
   }
   if (isMarked) {
     return minutes + MINUTES_PER_DAY;
   }
+  const mayBeAfternoon = minutes + NOON_MINUTES > openTime.minutes;
   // 午後5時~10時
-  if (
-    openTime.isShiftedToAfternoon &&
-    minutes + NOON_MINUTES > openTime.minutes
-  ) {
+  if (mayBeAfternoon && openTime.isShiftedToAfternoon) {
     return minutes + NOON_MINUTES;
   }
-  return minutes < openTime.minutes && minutes <= MAX_UNMARKED_NEXT_DAY_MINUTES
+  const isNextDay =
+    !mayBeAfternoon ||
+    NEXT_DAY_LIMITS.some(
+      ({ notation, maxHour }) =>
+        notation.test(text) && minutes <= maxHour * MINUTES_PER_HOUR,
+    );
+  return isNextDay && minutes < openTime.minutes
     ? minutes + MINUTES_PER_DAY
     : NaN;
 }
