@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import {
+  getRegionAround,
+  isRegionAwayFrom,
+  zoomRegion,
+} from '../../domain/mapRegion';
+import { useOrigin } from '../../hooks/useOrigin';
+
+const CAMERA_ANIMATION_MS = 400;
+
+/**
+ * Keeps the origin and the card's spot in view until the user pans. A position refresh then leaves
+ * the camera alone, while a new area or `resetCamera` makes it follow again.
+ */
+export function useMapCamera(spot, padding) {
+  const { origin, area } = useOrigin();
+  const mapRef = useRef(null);
+  const isFocused = useIsFocused();
+  const durationMs = useReducedMotion() ? 0 : CAMERA_ANIMATION_MS;
+  const homeRegion = useMemo(
+    () => getRegionAround(origin, spot ?? origin),
+    [origin, spot],
+  );
+  const [region, setRegion] = useState(homeRegion);
+
+  const [lastPan, setLastPan] = useState(null);
+  const isFollowing = lastPan === null || lastPan.area !== area;
+  const stopFollowing = useCallback(() => setLastPan({ area }), [area]);
+
+  // A map behind another screen can be detached, so the camera moves once the screen has focus.
+  useEffect(() => {
+    if (isFollowing && isFocused) {
+      mapRef.current.animateToRegion(homeRegion, durationMs);
+    }
+  }, [homeRegion, padding, isFollowing, isFocused, durationMs]);
+
+  const expandCluster = useCallback(
+    cluster => {
+      stopFollowing();
+      mapRef.current.animateToRegion(
+        zoomRegion(region, cluster, cluster.zoomLevelsToExpand),
+        durationMs,
+      );
+    },
+    [region, stopFollowing, durationMs],
+  );
+
+  function resetCamera() {
+    setLastPan(null);
+    mapRef.current.animateToRegion(homeRegion, durationMs);
+  }
+
+  return {
+    mapRef,
+    homeRegion,
+    region,
+    isPannedAway: !isFollowing && isRegionAwayFrom(region, origin),
+    setRegion,
+    stopFollowing,
+    expandCluster,
+    resetCamera,
+  };
+}

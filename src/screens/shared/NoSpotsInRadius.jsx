@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  CompactEmptyState,
+  EmptyState,
+} from '../../components/common/EmptyState';
+import { layoutStyles } from '../../components/common/layoutStyles';
+import { Skeleton } from '../../components/common/Skeleton';
+import { MutedText } from '../../components/common/ThemedText';
+import {
+  AlternativeRow,
+  BeyondRadiusRow,
+} from '../../components/spot/SuggestionRows';
+import { ROUTES } from '../../config/routes';
+import { SPACING } from '../../config/theme';
+import { useNowMs } from '../../hooks/useNowMs';
+import { useOrigin } from '../../hooks/useOrigin';
+import { useSpotActions } from '../../hooks/useSpotActions';
+import { useSurroundings } from '../../hooks/useSurroundings';
+
+/** What the card (`isCompact`) and the list show in place of spots: why, what to do, and the nearest spot beyond. */
+export function NoSpotsInRadius({ isCompact = false }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const {
+    emptyReason,
+    radiusKm,
+    isRefreshing,
+    refreshTiles,
+    clearFilters,
+    widenRadius,
+  } = useSurroundings();
+
+  if (emptyReason === 'loading') {
+    return (
+      <Skeleton label={t('common.loading')} rowCount={isCompact ? 2 : 6} />
+    );
+  }
+
+  const { icon, ...action } = {
+    notLoaded: { icon: 'offline', onPress: refreshTiles, isBusy: isRefreshing },
+    flaggedOnly: {
+      icon: 'warning',
+      onPress: () => navigation.navigate(ROUTES.NEARBY),
+    },
+    filtered: { icon: 'filterOff', onPress: clearFilters },
+    empty: { icon: 'radar', onPress: widenRadius },
+    emptyAtWidest: {
+      icon: 'radar',
+      onPress: () => navigation.navigate(ROUTES.AREA_SEARCH),
+    },
+  }[emptyReason];
+  const getText = name => t(`noSpots.${emptyReason}.${name}`, { radiusKm });
+  const State = isCompact ? CompactEmptyState : EmptyState;
+
+  return (
+    <View style={styles.container}>
+      <State
+        icon={icon}
+        title={getText('title')}
+        body={getText('body')}
+        action={{ label: getText('action'), ...action }}
+      />
+      {emptyReason !== 'notLoaded' && <NearestBeyondRadius />}
+    </View>
+  );
+}
+
+function NearestBeyondRadius() {
+  const { t } = useTranslation();
+  const { nearest, loadStatus } = useSurroundings();
+  const rowProps = {
+    nowMs: useNowMs(),
+    isApproximate: useOrigin().isApproximate,
+    onOpenDetail: useSpotActions().openDetail,
+  };
+
+  if (loadStatus === 'loading') {
+    return <Skeleton label={t('common.loading')} rowCount={1} />;
+  }
+  return (
+    <>
+      {nearest && <BeyondRadiusRow entry={nearest.selected} {...rowProps} />}
+      {nearest?.alternative && (
+        <AlternativeRow alternative={nearest.alternative} {...rowProps} />
+      )}
+      {loadStatus === 'failed' && (
+        <MutedText style={layoutStyles.centredText}>
+          {t('card.failed')}
+        </MutedText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, gap: SPACING.sm },
+});
