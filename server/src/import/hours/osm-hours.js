@@ -19,8 +19,8 @@ const GUESS_WARNING_TYPES = [
   'without_minutes',
 ];
 
-/** Excludes comments, which are never weekly and which the library can print to the console. */
-const SUPPORTED_CHARACTERS = /^[\w ,;:.+/[\]~\p{Dash}]+$/u;
+/** Comments, non-Latin text and school holidays. They can make the library log to the console. */
+const UNSUPPORTED_TEXT = /[^\w ,;:.+/[\]~\p{Dash}]|SH|school/iu;
 
 const ALL_DAY_RANGES = ['24/7', '00:00-00:00'];
 const WEEKDAY_NAMES = ['Su', 'Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa'];
@@ -77,7 +77,7 @@ export function parseOsmHours(text) {
 /** Returns the rules of `sourceText` in canonical spelling, or null if it is invalid or ambiguous. */
 function listCanonicalRules(sourceText) {
   const text = sourceText.normalize('NFKC').replace(/\s+/g, ' ');
-  if (text.length > MAX_TEXT_LENGTH || !SUPPORTED_CHARACTERS.test(text)) {
+  if (text.length > MAX_TEXT_LENGTH || UNSUPPORTED_TEXT.test(text)) {
     return null;
   }
   try {

@@ -1,3 +1,4 @@
+import { isHarmlessRemark } from './classify-remark.js';
 import {
   compilePattern,
   createRewriteStep,
@@ -22,17 +23,9 @@ const CLAUSE = compilePattern(
 const UNSEPARATED_CLAUSE = compilePattern(
   '(?<= range | closure) (irregular | phrase | days word* menu+) (?= boundary | $)',
 );
-const SERVING_DEADLINE = compilePattern(
-  '^ (meal | orderItem | offPremises) (dash time | time until) $',
-);
-const POSSIBLE_CHANGE_ON_DAYS = compilePattern(
-  '^ days (closed | change | restriction) word? possibility $',
-);
-const CLOSURE_NOTICE = compilePattern('change closed (?! word? possibility)');
 const EXCEPTION = compilePattern(
   '^ comma (closure | days only? (time | dash))',
 );
-const FREE_TEXT = compilePattern('^ (word | phrase | number | orderItem)+ $');
 const IRREGULAR_CLOSURE = compilePattern(
   'irregular | nthWeekday | holidayCondition | closed (filler | word){0,4} (possibility | facilityRule)',
 );
@@ -102,50 +95,6 @@ function isAside(tokens, index, clause) {
     : previousType === 'bracketOpen' &&
         tokens[index - 2]?.type === 'range' &&
         !hasType(clause, 'annualDate');
-}
-
-function isHarmlessRemark(clause) {
-  const has = (...types) => hasType(clause, ...types);
-  // モーニングは11時まで
-  if (matchesPattern(clause, SERVING_DEADLINE)) {
-    return true;
-  }
-  if (
-    has('suspension', 'date', 'offPremises', 'dineIn') ||
-    matchesPattern(clause, CLOSURE_NOTICE)
-  ) {
-    return false;
-  }
-  // 営業時間は変更になる場合があります
-  if (has('possibility')) {
-    return (
-      !has('time', 'days', 'only') ||
-      matchesPattern(clause, POSSIBLE_CHANGE_ON_DAYS)
-    );
-  }
-  if (has('vagueDays')) {
-    return false;
-  }
-  // 祝日の場合は翌日
-  if (has('holidayCondition')) {
-    return !has('time') && clause[0].type === 'holidayCondition';
-  }
-  // 年末年始を除く
-  if (has('annualDate')) {
-    return has('closed', 'except', 'change') && !has('time', 'days');
-  }
-  // 施設に準ずる, 不定休
-  if (has('facilityRule', 'irregular')) {
-    return !has('time', 'days', 'only', 'restriction');
-  }
-  // 10時まではモーニングメニューのみ
-  if (has('menu')) {
-    return (
-      !has('closed', 'closes', 'opens', 'change', 'restriction') &&
-      !(has('days') && has('only', 'time'))
-    );
-  }
-  return matchesPattern(clause, FREE_TEXT);
 }
 
 /** True if the tokens of a whole text say more than days and times. */
