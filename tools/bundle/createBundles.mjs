@@ -59,8 +59,6 @@ function createBundle(platform) {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
-    // Metro's cache key omits .env, so a cached module can contain a stale API URL.
-    '--reset-cache',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${outputDirectory}`,
