@@ -11,7 +11,7 @@ const SHIBUYA = { lat: 35.6595, lng: 139.7005 };
  */
 export function createPreviewServices(parameters) {
   const isOffline = parameters.get('offline') === '1';
-  const clock = createClock(parameters.get('now'));
+
   const browserLanguage = navigator.language.startsWith('ja') ? 'ja' : 'en';
   return {
     api: createApi({
@@ -26,7 +26,7 @@ export function createPreviewServices(parameters) {
         keys.forEach(key => localStorage.removeItem(key)),
       getAllKeys: async () => Object.keys(localStorage),
     },
-    location: createLocation(parameters, clock),
+    location: createLocation(parameters),
     connectivity: {
       subscribe(listener) {
         const reportState = () => listener(navigator.onLine && !isOffline);
@@ -47,7 +47,7 @@ export function createPreviewServices(parameters) {
       mapsPlatform: 'ios',
       openUrl: async url => window.open(url, '_blank', 'noopener'),
     },
-    clock,
+    clock: createClock(parameters.get('now')),
     MapView: PreviewMapView,
   };
 }
@@ -64,7 +64,7 @@ function createClock(startTime) {
   return { getNowMs: () => Date.now() + offsetMs };
 }
 
-function createLocation(parameters, clock) {
+function createLocation(parameters) {
   const permissionParameter = parameters.get('permission') ?? 'precise';
   const needsPrompt = permissionParameter === 'prompt';
   let permission = needsPrompt ? 'denied' : permissionParameter;
@@ -77,7 +77,6 @@ function createLocation(parameters, clock) {
     getPosition: async () => ({
       lat: Number(parameters.get('lat') ?? SHIBUYA.lat),
       lng: Number(parameters.get('lng') ?? SHIBUYA.lng),
-      timestampMs: clock.getNowMs(),
     }),
     async openSettings() {
       permission = 'precise';

@@ -4,7 +4,7 @@ import {
   METERS_PER_LATITUDE_DEGREE,
 } from './distance';
 
-const MIN_SPAN_METERS = 800;
+const MIN_SPAN_METERS = 1400;
 /** Leaves room between the target's pin and the edge of the region. */
 const SPAN_PER_TARGET_OFFSET = 2.9;
 /** The share of the visible height that the user must pan for "Search this area". */

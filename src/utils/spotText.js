@@ -69,6 +69,13 @@ export function getDetailedStatusBadges(entry, nowMs, t) {
   return [openBadge, ...unverifiedBadges, ...warningBadges];
 }
 
+/** Wi-Fi that is only inferred from the chain needs its qualifier, so it appears on the detail screen alone. */
+export function getWifiBadges({ hasWifi, outletEvidence }, t) {
+  return hasWifi && outletEvidence === 'store'
+    ? [{ tone: 'info', icon: 'wifi', label: t('spot.wifi') }]
+    : [];
+}
+
 export function formatOutlets({ outletEvidence, outletNote }, t) {
   const note = OUTLET_NOTE_KEYS.has(outletNote)
     ? t(`outletNote.${OUTLET_NOTE_KEYS.get(outletNote)}`)

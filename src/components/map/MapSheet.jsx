@@ -16,7 +16,7 @@ const HANDLE_HEIGHT = 22;
 
 /**
  * A sheet that is never dismissed. Collapsed, it shows `card`; expanded, also `children`.
- * `onCardHeightChange` receives the height at which the whole card is visible.
+ * `onCardLayout` measures the height at which the whole card is visible.
  */
 export function MapSheet({
   card,
@@ -24,7 +24,7 @@ export function MapSheet({
   expandedHeight,
   isExpanded,
   onExpandedChange,
-  onCardHeightChange,
+  onCardLayout,
   children,
 }) {
   const { t } = useTranslation();
@@ -58,12 +58,7 @@ export function MapSheet({
       onChange={index => onExpandedChange(index === 1)}
     >
       <BottomSheetScrollView showsVerticalScrollIndicator={false}>
-        <View
-          style={styles.section}
-          onLayout={event =>
-            onCardHeightChange(event.nativeEvent.layout.height)
-          }
-        >
+        <View style={styles.section} onLayout={onCardLayout}>
           <Touchable
             aria-label={t('card.nextSpots')}
             aria-expanded={isExpanded}

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 15,
     borderWidth: 1,
     borderRadius: RADII.chip,
   },

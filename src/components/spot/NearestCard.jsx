@@ -5,7 +5,11 @@ import { getWalkingMinutes, isWalkable } from '../../domain/distance';
 import { getOpenStatus } from '../../domain/openingHours';
 import { formatDistance, formatWalk } from '../../utils/distanceText';
 import { getEnglishName } from '../../utils/placeText';
-import { formatOutlets, getDetailedStatusBadges } from '../../utils/spotText';
+import {
+  formatOutlets,
+  getDetailedStatusBadges,
+  getWifiBadges,
+} from '../../utils/spotText';
 import { joinParts, joinSentence } from '../../utils/text';
 import { BadgeList } from '../common/BadgeList';
 import { ButtonPair } from '../common/ButtonPair';
@@ -41,10 +45,8 @@ export function NearestCard({
   const badges = [
     ...getDetailedStatusBadges(selected, nowMs, t),
     { tone: 'info', icon: 'outlet', label: formatOutlets(spot, t) },
+    ...getWifiBadges(spot, t),
   ];
-  if (spot.hasWifi && spot.outletEvidence === 'store') {
-    badges.push({ tone: 'info', icon: 'wifi', label: t('spot.wifi') });
-  }
   const sentence = joinSentence(
     [
       heading,

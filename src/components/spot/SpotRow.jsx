@@ -2,14 +2,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { RADII, SPACING } from '../../config/theme';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../config/theme';
 import {
   formatDistance,
   formatMinutes,
   formatWalk,
 } from '../../utils/distanceText';
 import { formatPrefecture, getEnglishName } from '../../utils/placeText';
-import { getStatusBadges } from '../../utils/spotText';
+import { getStatusBadges, getWifiBadges } from '../../utils/spotText';
 import { joinParts, joinSentence } from '../../utils/text';
 import { BadgeList } from '../common/BadgeList';
 import { IconTile } from '../common/IconTile';
@@ -36,16 +36,14 @@ export const SpotRow = memo(function SpotRow({
   const isNarrow = useIsNarrow();
   const badges = isUnlisted
     ? [{ tone: 'closed', label: t('spot.unlisted') }]
-    : getStatusBadges(spot, openingSummary, t);
+    : [...getStatusBadges(spot, openingSummary, t), ...getWifiBadges(spot, t)];
   const distance = formatDistance(distanceMeters, isApproximate, t);
   const minutes = formatMinutes(distanceMeters, t);
   const subtitle = joinParts([
     getEnglishName(spot, i18n.language),
     t(`category.${spot.category}`),
     showsPrefecture && formatPrefecture(spot.prefecture, i18n.language),
-    spot.outletEvidence === 'chain'
-      ? t('spot.chainOutlets')
-      : spot.hasWifi && t('spot.wifi'),
+    spot.outletEvidence === 'chain' && t('spot.chainOutlets'),
   ]);
   const textColor = isUnlisted ? 'onSurfaceVariant' : 'onSurface';
 
@@ -100,22 +98,27 @@ export const SpotRow = memo(function SpotRow({
               )}
             </View>
           </View>
-          <BadgeList badges={badges} />
+          <View style={styles.badges}>
+            <BadgeList badges={badges} />
+          </View>
         </View>
       </Touchable>
       <FavouriteButton
         label={t('spot.favouriteNamed', { name: spot.name })}
         isFavourite={isFavourite}
         onPress={() => onToggleFavourite(spot)}
+        style={styles.favouriteButton}
       />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', borderWidth: 1, borderRadius: RADII.card },
-  content: { flex: 1, padding: SPACING.md, paddingRight: 0 },
+  card: { borderWidth: 1, borderRadius: RADII.card },
+  content: { padding: SPACING.md },
   text: { flex: 1, gap: SPACING.xs },
   summary: { flexDirection: 'row', gap: SPACING.sm },
   distance: { alignItems: 'flex-end' },
+  badges: { marginRight: MIN_TOUCH_SIZE - SPACING.md },
+  favouriteButton: { position: 'absolute', right: 0, bottom: 0 },
 });

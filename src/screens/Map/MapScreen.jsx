@@ -19,7 +19,7 @@ import { useSurroundings } from '../../hooks/useSurroundings';
 import { NoticeBanners } from '../shared/NoticeBanners';
 import { LocationDialogs } from './LocationDialogs';
 import { NearestSheet } from './NearestSheet';
-import { useMapCamera } from './useMapCamera';
+import { useCameraFollow } from './useCameraFollow';
 import { useMapLayout } from './useMapLayout';
 import { useMapMarkers } from './useMapMarkers';
 
@@ -34,7 +34,7 @@ export function MapScreen({ navigation }) {
   const { selectMapArea } = useArea();
   const filterProps = useFilters();
   const layout = useMapLayout();
-  const { mapRef, ...camera } = useMapCamera(
+  const { mapRef, ...camera } = useCameraFollow(
     nearest?.selected.spot,
     layout.mapPadding,
   );

@@ -3,7 +3,6 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import { SPACING } from '../../config/theme';
 
 // Estimates for the first frame, before the views are measured.
 const INITIAL_CONTROLS_HEIGHT = 104;
@@ -14,20 +13,25 @@ const ATTRIBUTION_HEIGHT = 36;
 /** Room for the attribution and the map buttons, side by side or stacked. */
 const MIN_MAP_HEIGHT = 90;
 const MIN_MAP_HEIGHT_FOR_STACKED_BUTTONS = 220;
+/** When the card and the map do not both fit, the card still gets this share of the screen. */
+const MIN_CARD_SHARE = 0.4;
 
 /** Divides the screen's height among the controls at the top, the visible map and the sheet. */
 export function useMapLayout() {
   const insets = useSafeAreaInsets();
-  const [screenHeight, setScreenHeight] = useState(useSafeAreaFrame().height);
-  const [controlsHeight, setControlsHeight] = useState(
+  const [screenHeight, onScreenLayout] = useMeasuredHeight(
+    useSafeAreaFrame().height,
+  );
+  const [controlsHeight, onControlsLayout] = useMeasuredHeight(
     insets.top + INITIAL_CONTROLS_HEIGHT,
   );
-  const [cardHeight, setCardHeight] = useState(INITIAL_CARD_HEIGHT);
+  const [cardHeight, onCardLayout] = useMeasuredHeight(INITIAL_CARD_HEIGHT);
 
-  const collapsedHeight = Math.min(
-    cardHeight,
+  const maxCollapsedHeight = Math.max(
     screenHeight - controlsHeight - MIN_MAP_HEIGHT,
+    screenHeight * MIN_CARD_SHARE,
   );
+  const collapsedHeight = Math.min(cardHeight, maxCollapsedHeight);
   const mapHeight = screenHeight - controlsHeight - collapsedHeight;
 
   return {
@@ -42,11 +46,18 @@ export function useMapLayout() {
     },
     sheetProps: {
       collapsedHeight,
-      expandedHeight: screenHeight - insets.top - SPACING.sm,
-      onCardHeightChange: setCardHeight,
+      expandedHeight: screenHeight - insets.top,
+      onCardLayout,
     },
-    onScreenLayout: event => setScreenHeight(event.nativeEvent.layout.height),
-    onControlsLayout: event =>
-      setControlsHeight(event.nativeEvent.layout.height),
+    onScreenLayout,
+    onControlsLayout,
   };
+}
+
+/** Keeps the last height while the view is hidden, when it measures 0. */
+function useMeasuredHeight(initialHeight) {
+  const [height, setHeight] = useState(initialHeight);
+  const onLayout = ({ nativeEvent: { layout } }) =>
+    layout.height > 0 && setHeight(layout.height);
+  return [height, onLayout];
 }

@@ -62,8 +62,7 @@ export const USER_DATA_ENTRIES = {
   position: {
     storageKey: STORAGE_KEYS.POSITION,
     select: state => state.location.position,
-    parse: data =>
-      isCoordinates(data) && Number.isFinite(data.timestampMs) ? data : null,
+    parse: data => (isCoordinates(data) ? data : null),
   },
   favourites: {
     storageKey: STORAGE_KEYS.FAVOURITES,

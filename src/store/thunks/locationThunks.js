@@ -39,15 +39,10 @@ export const refreshPosition =
 export const refreshPositionIfExpired =
   () =>
   (dispatch, getState, { clock }) => {
-    const { position, lastAttemptAtMs, hasLastAttemptFailed } =
-      getState().location;
-    const updatedAtMs =
-      position && !hasLastAttemptFailed
-        ? position.timestampMs
-        : lastAttemptAtMs;
+    const { lastAttemptAtMs } = getState().location;
     if (
       lastAttemptAtMs === null ||
-      isExpired(updatedAtMs, LOCATION.MAX_POSITION_AGE_MS, clock.getNowMs())
+      isExpired(lastAttemptAtMs, LOCATION.MAX_POSITION_AGE_MS, clock.getNowMs())
     ) {
       dispatch(refreshPosition());
     }
@@ -56,11 +51,16 @@ export const refreshPositionIfExpired =
 /** Reads the permission without prompting. */
 export const syncLocationPermission =
   () =>
-  async (dispatch, _getState, { location }) => {
+  async (dispatch, getState, { location }) => {
     dispatch(
       permissionChecked(await location.checkPermission().catch(() => 'denied')),
     );
-    dispatch(refreshPositionIfExpired());
+    // After a failure, the user may have left the app to turn the device's location on.
+    dispatch(
+      getState().location.hasLastAttemptFailed
+        ? refreshPosition()
+        : refreshPositionIfExpired(),
+    );
   };
 
 /** Shows the system prompt if the system allows it, and resolves to the permission. */

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import {
@@ -14,10 +13,10 @@ const CAMERA_ANIMATION_MS = 400;
  * Keeps the origin and the card's spot in view until the user pans. A position refresh then leaves
  * the camera alone, while a new area or `resetCamera` makes it follow again.
  */
-export function useMapCamera(spot, padding) {
+export function useCameraFollow(spot, padding) {
   const { origin, area } = useOrigin();
   const mapRef = useRef(null);
-  const isFocused = useIsFocused();
+
   const durationMs = useReducedMotion() ? 0 : CAMERA_ANIMATION_MS;
   const homeRegion = useMemo(
     () => getRegionAround(origin, spot ?? origin),
@@ -29,12 +28,12 @@ export function useMapCamera(spot, padding) {
   const isFollowing = lastPan === null || lastPan.area !== area;
   const stopFollowing = useCallback(() => setLastPan({ area }), [area]);
 
-  // A map behind another screen can be detached, so the camera moves once the screen has focus.
+  // `padding` is a dependency because the region is fitted to the area inside it.
   useEffect(() => {
-    if (isFollowing && isFocused) {
+    if (isFollowing) {
       mapRef.current.animateToRegion(homeRegion, durationMs);
     }
-  }, [homeRegion, padding, isFollowing, isFocused, durationMs]);
+  }, [homeRegion, padding, isFollowing, durationMs]);
 
   const expandCluster = useCallback(
     cluster => {
