@@ -1,5 +1,6 @@
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
+import { OperatorError } from '../config/operator-error.js';
 import { translateDatabaseError } from './database-errors.js';
 import { MIGRATIONS_DIRECTORY } from './migration-status.js';
 
@@ -28,6 +29,12 @@ export async function applyMigrations(databaseUrl) {
       log: () => {},
     });
     return migrations.map(migration => migration.name);
+  } catch (error) {
+    // node-pg-migrate appends a stack trace to some messages.
+    const [firstLine] = error.message.split('\n');
+    throw new OperatorError(`No migration was applied: ${firstLine}`, {
+      cause: error,
+    });
   } finally {
     await client.end();
   }

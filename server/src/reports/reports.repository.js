@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DatabaseService } from '../database/database.service.js';
+import { groupBy } from '../places/group-by.js';
 import { COUNTING_REASONS } from './report-rules.js';
 
 @Injectable()
@@ -69,7 +70,7 @@ export class ReportsRepository {
        ORDER BY received_at`,
       [spotIds, COUNTING_REASONS],
     );
-    return groupBySpotId(rows);
+    return groupBy(rows, report => report.spotId);
   }
 
   /** @param {{id: string, status: string, reportCount: number, appliedIds: string[]}[]} spots */
@@ -93,12 +94,4 @@ export class ReportsRepository {
       [spotIds, spots.flatMap(spot => spot.appliedIds)],
     );
   }
-}
-
-export function groupBySpotId(reports) {
-  const reportsBySpotId = new Map(reports.map(report => [report.spotId, []]));
-  for (const report of reports) {
-    reportsBySpotId.get(report.spotId).push(report);
-  }
-  return reportsBySpotId;
 }

@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DatabaseService } from '../database/database.service.js';
-import { groupBySpotId } from './reports.repository.js';
+import { groupBy } from '../places/group-by.js';
 
 /** @typedef {{reportIds?: string[], spotIds?: string[], start?: Date, end?: Date}} ReportFilter A report must match every given field. `end` is exclusive. */
 
@@ -64,7 +64,7 @@ export class ReviewRepository {
        ORDER BY received_at DESC`,
       [reportIds, spotIds, start, end],
     );
-    return groupBySpotId(rows);
+    return groupBy(rows, report => report.spotId);
   }
 
   async dismissReports(transaction, reportIds) {

@@ -18,6 +18,15 @@ describe('migrate', () => {
     expect(secondResult.stdout).toBe('No migration is pending.\n');
   });
 
+  it('prints one line when PostgreSQL rejects a statement', async () => {
+    const url = new URL(await createEmptyDatabase());
+    url.searchParams.set('options', '-c default_transaction_read_only=on');
+    expect(await runCli(url.href, ['migrate'])).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringMatching(/^No migration was applied: .+\n$/),
+    });
+  });
+
   it('waits for a simultaneous run', async () => {
     const url = await createEmptyDatabase();
     const nameLists = await Promise.all([
