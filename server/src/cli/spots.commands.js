@@ -3,7 +3,10 @@ import { OperatorError } from '../config/operator-error.js';
 import { ExportService } from '../import/export.service.js';
 import { ImportModule } from '../import/import.module.js';
 import { ImportService } from '../import/import.service.js';
-import { MAX_INPUT_MEGABYTES } from '../import/read-source-files.js';
+import {
+  MAX_CSV_MEGABYTES,
+  MAX_INPUT_MEGABYTES,
+} from '../import/read-source-files.js';
 import { runWithService } from './run-with-service.js';
 import { escapeTerminalText } from './terminal-text.js';
 
@@ -15,7 +18,7 @@ export function addSpotsCommands(program) {
     .description('add and update spots from CSV or GeoJSON, in one transaction')
     .argument(
       '<files...>',
-      `CSV or GeoJSON files, at most ${MAX_INPUT_MEGABYTES} MB in total`,
+      `CSV or GeoJSON files, at most ${MAX_INPUT_MEGABYTES} MB in total and ${MAX_CSV_MEGABYTES} MB a CSV`,
     )
     .requiredOption(
       '--source <name>',

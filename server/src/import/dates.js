@@ -1,10 +1,10 @@
-const JAPAN_UTC_OFFSET_MS = 9 * 60 * 60 * 1000;
+import { formatJapanTime } from '../reports/japan-time.js';
 
 const formatDate = date => date.toISOString().slice(0, 10);
 
 /** Returns the date in Japan as YYYY-MM-DD. */
-export function getJapanDate(timeMs) {
-  return formatDate(new Date(timeMs + JAPAN_UTC_OFFSET_MS));
+export function getJapanDate(date) {
+  return formatJapanTime(date).slice(0, 10);
 }
 
 export function addDays(isoDate, dayCount) {

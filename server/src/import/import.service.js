@@ -127,7 +127,7 @@ export class ImportService {
 function createContext(options) {
   return {
     ...options,
-    today: getJapanDate(Date.now()),
+    today: getJapanDate(new Date()),
     summary: new ImportSummary(),
   };
 }

@@ -4,6 +4,8 @@ import { parseGeoJsonRecords } from './geojson/parse-geojson-records.js';
 import { ImportError } from './import-error.js';
 
 export const MAX_INPUT_MEGABYTES = 200;
+// A CSV has several times more stores in a megabyte than GeoJSON.
+export const MAX_CSV_MEGABYTES = 25;
 
 /**
  * Returns the GeoJSON files' records and the CSV files' rows. Only the database can tell whether
@@ -18,14 +20,15 @@ export async function readSourceFiles(
   let csvRows = [];
   for (const path of paths) {
     onProgress(`Reading ${path}`);
-    const text = decodeText(
-      path,
-      await readFile(path).catch(throwReadError),
-      encoding,
-    );
+    const bytes = await readFile(path).catch(throwReadError);
+    const text = decodeText(path, bytes, encoding);
     if (/json$/i.test(path) || /^\s*\{/.test(text)) {
       records = records.concat(
         parseGeoJsonRecords(text, { path, sourceName, summary }),
+      );
+    } else if (bytes.length / 1e6 > MAX_CSV_MEGABYTES) {
+      throw new ImportError(
+        `${path} is larger than ${MAX_CSV_MEGABYTES} MB, the limit for a CSV.`,
       );
     } else {
       csvRows = csvRows.concat(parseCsvRows(text, { path, today, summary }));

@@ -15,10 +15,10 @@ const UNKNOWN_SCHEDULE = {
   hoursNote: null,
 };
 
-// A chain's stores share few texts, and `opening_hours` is slow.
-const osmSchedulesByText = new LRUCache({
+// A chain's stores share few texts, and parsing is the slowest step of deriving a spot.
+const scheduleCache = new LRUCache({
   max: MAX_CACHED_TEXT_COUNT,
-  memoMethod: text => parseOsmSchedule(text),
+  memoMethod: cacheKey => parseSchedule(JSON.parse(cacheKey)),
 });
 
 export function formatHoursWarning(origin, hoursText) {
@@ -37,27 +37,26 @@ export function parseCsvSchedule({ hoursText, closedDaysText, hoursNote }) {
 
 /** Returns `{hours, holidayHours, closedDays, hoursNote}` for a source record. */
 export function getRecordSchedule(record, { today, summary }) {
-  const schedule = parseRecordSchedule(record);
-  if (record.origin && record.hoursText && schedule.hours.length === 0) {
-    summary.warnings.push(formatHoursWarning(record.origin, record.hoursText));
+  const { kind, hoursText, closedDaysText, hoursNote } = record;
+  const schedule = scheduleCache.memo(
+    JSON.stringify({ kind, hoursText, closedDaysText, hoursNote }),
+  );
+  if (record.origin && hoursText && schedule.hours.length === 0) {
+    summary.warnings.push(formatHoursWarning(record.origin, hoursText));
   }
   // Many chains have ended late-night service since their stores were mapped.
   const isOutdated =
-    record.kind === SOURCE_KINDS.openStreetMap &&
+    kind === SOURCE_KINDS.openStreetMap &&
     isOpenPastMidnight(schedule) &&
     (record.hoursCheckDate ?? '') < addDays(today, -MAX_CHECK_AGE_DAYS);
-  return isOutdated
-    ? { ...UNKNOWN_SCHEDULE, hoursNote: record.hoursText }
-    : schedule;
+  return isOutdated ? { ...UNKNOWN_SCHEDULE, hoursNote: hoursText } : schedule;
 }
 
-function parseRecordSchedule(record) {
-  if (record.kind === SOURCE_KINDS.csv) {
-    return parseCsvSchedule(record);
+function parseSchedule({ kind, ...texts }) {
+  if (kind === SOURCE_KINDS.csv) {
+    return parseCsvSchedule(texts);
   }
-  return record.hoursText
-    ? osmSchedulesByText.memo(record.hoursText)
-    : UNKNOWN_SCHEDULE;
+  return texts.hoursText ? parseOsmSchedule(texts.hoursText) : UNKNOWN_SCHEDULE;
 }
 
 function isOpenPastMidnight({ hours, holidayHours }) {

@@ -53,7 +53,7 @@ function createCoordinateType({ min, max }) {
     `decimal degrees in Japan, from ${min} to ${max}`,
     text => {
       // No coordinate reaches 1,000, so a comma can only be the decimal separator.
-      const degrees = /^\+?\d+([.,]\d+)?$/.test(text)
+      const degrees = /^\+?\d+([.,]\d+)?(e\+?\d+)?$/i.test(text)
         ? Number(text.replace(',', '.'))
         : NaN;
       return degrees >= min && degrees <= max ? degrees : undefined;

@@ -130,7 +130,7 @@ function findValueError({ fieldName, type }, value, today) {
   }
   if (value === null) {
     return REQUIRED_FIELD_NAMES.includes(fieldName)
-      ? 'must not be empty'
+      ? 'must be a value, because the column is required'
       : null;
   }
   // East of Japan it can already be tomorrow.

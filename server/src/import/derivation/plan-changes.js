@@ -122,6 +122,8 @@ function planCorrection(spot, { origin, fields }, summary) {
     summary.corrections.push(
       `${spot.id} (${spot.name}): ${Object.keys(patch).join(', ')}`,
     );
+  } else {
+    summary.addOutcome('unchanged');
   }
   return patch;
 }

@@ -110,7 +110,15 @@ function matchRecords(storedRecords, incomingRecords, shouldPrune) {
   addMatches(pairByKey(hasSameName));
   addMatches(pairByPosition(SAME_STORE_KM, hasSameName));
   addMatches(pairByKey(canShareId));
-  // In a partial file, such a record can be a neighbour of the stored one.
+  addMatches(
+    pairByPosition(
+      SAME_POSITION_KM,
+      (record, storedRecord) =>
+        record.key === createPositionKey(record) &&
+        hasSameChainOrName(record, storedRecord),
+    ),
+  );
+  // In a partial file, a record with another name can be a neighbour of the stored one.
   if (shouldPrune) {
     addMatches(pairByPosition(SAME_STORE_KM, hasSameChainOrName));
     addMatches(pairByPosition(SAME_POSITION_KM, () => true));

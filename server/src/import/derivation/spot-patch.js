@@ -66,7 +66,7 @@ export function createRefreshPatch(spot, { previousFields, fields, isCsv }) {
  */
 export function canAssignDate(spot, date, isCsv) {
   if (spot.newestReportAt) {
-    return isCsv && isLater(date, getJapanDate(spot.newestReportAt.getTime()));
+    return isCsv && isLater(date, getJapanDate(spot.newestReportAt));
   }
   return (
     spot.status === 'active' || (isCsv && isLater(date, spot.lastVerifiedAt))

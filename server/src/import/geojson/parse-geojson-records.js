@@ -28,9 +28,7 @@ const MAX_LENGTHS = Object.entries({
  */
 export function parseGeoJsonRecords(text, { path, sourceName, summary }) {
   const collection = parseCollection(text, path);
-  const collectionDate = parseDate(
-    readTags(collection.dataset_attributes)['spider:collection_time'] ?? '',
-  );
+  const collectionDate = readCollectionDate(collection, path);
   const records = [];
   for (const [index, feature] of collection.features.entries()) {
     const origin = `${path} feature ${index + 1}`;
@@ -64,6 +62,20 @@ function parseCollection(text, path) {
     );
   }
   return collection;
+}
+
+/** Only All The Places has one. */
+function readCollectionDate(collection, path) {
+  const text = readTags(collection.dataset_attributes)[
+    'spider:collection_time'
+  ];
+  const date = text && parseDate(text);
+  if (text && !date) {
+    throw new ImportError(
+      `${path}: spider:collection_time ${quoteValue(text)} must be an ISO 8601 time.`,
+    );
+  }
+  return date;
 }
 
 /** Returns one of `{record}`, `{skipReason}` and `{error}`. */

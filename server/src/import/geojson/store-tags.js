@@ -49,7 +49,8 @@ export function readStoreTags(tags) {
   const isStore =
     outlet.hasOutlet !== null ||
     (tags.amenity ? CATEGORIES_BY_AMENITY.has(tags.amenity) : hasBrand(tags));
-  if (!isStore || !names || isOtherChargingService(tags)) {
+  const isDisused = tags['disused:amenity'] && !tags.amenity;
+  if (!isStore || isDisused || !names || isOtherChargingService(tags)) {
     return null;
   }
   return {
@@ -71,9 +72,7 @@ export function readStoreTags(tags) {
 }
 
 function hasBrand(tags) {
-  return (
-    Boolean(tags.brand ?? tags['brand:wikidata']) && !tags['disused:amenity']
-  );
+  return Boolean(tags.brand ?? tags['brand:wikidata']);
 }
 
 function readNames(tags) {

@@ -1,0 +1,132 @@
+import { describe, expect, it } from 'vitest';
+import { truncate } from 'node:fs/promises';
+import { setUpImporter } from './support/test-importer.js';
+
+const importer = setUpImporter();
+
+describe('an invalid CSV', () => {
+  it.each([
+    ['lat', '139.7'],
+    ['lng', 'east'],
+    ['name', ''],
+    ['category', 'bar'],
+    ['postalCode', '12-34'],
+    ['prefecture', '東'],
+    ['hasOutlet', '一部'],
+    ['lastVerifiedAt', '01/02/2026'],
+    ['lastVerifiedAt', '2026-02-30'],
+    ['lastVerifiedAt', '0000-01-01'],
+    ['lastVerifiedAt', '2999-01-01'],
+  ])(
+    'names the row, the column %s and the value "%s"',
+    async (column, value) => {
+      await expect(
+        importer.importCsv({ id: 'a' }, { id: 'b', [column]: value }),
+      ).rejects.toThrow(`row 3, column ${column}: "${value}" must`);
+    },
+  );
+
+  it('writes none of its valid rows', async () => {
+    await expect(
+      importer.importCsv({ id: 'a' }, { id: 'b', lat: 'x' }),
+    ).rejects.toThrow('Nothing was written.');
+    expect(await importer.getSpots()).toEqual([]);
+  });
+
+  it.each([
+    [
+      'counts title, empty and multi-line rows as a spreadsheet does',
+      'Title\n\nname,lat,lng\n"a\nb",35,139\n\nc,x,139',
+      'row 6, column lat',
+    ],
+    ['has no header', 'a,35,139', 'has no header'],
+    ['is empty', '', 'has no header'],
+    ['lacks a required column', 'name,lat\na,35', 'the header lacks lng'],
+    [
+      'has a column twice',
+      'name,店名,lat,lng\na,b,35,139',
+      'name and 店名 both give name',
+    ],
+    [
+      'has an unquoted delimiter',
+      'name,lat,lng\na,b,35,139',
+      'row 2 has 4 cells',
+    ],
+    [
+      'has an unclosed quote',
+      'name,lat,lng\n"a,35,139',
+      'row 2: Quoted field unterminated',
+    ],
+    [
+      'has one id for two stores',
+      'id,name,lat,lng\n1,a,35,139\n1,b,36,139',
+      'row 3 repeats the store "1"',
+    ],
+    [
+      'has a misnamed outlet column',
+      'name,lat,lng,電源席\na,35,139,なし',
+      '"電源席" is unknown',
+    ],
+  ])('%s', async (_description, text, expectedMessage) => {
+    await expect(importer.importContent(text)).rejects.toThrow(expectedMessage);
+  });
+
+  it('lists the first 20 errors and counts the rest', async () => {
+    await expect(
+      importer.importCsv(...Array(25).fill({ lat: 'x' })),
+    ).rejects.toThrow(/row 21, .*\n5 more errors/);
+  });
+});
+
+describe('a warning', () => {
+  it('names the row of hours that cannot be parsed, which become unknown', async () => {
+    const { warnings } = await importer.importCsv({
+      hours: '10時から日没まで',
+    });
+    expect(warnings).toEqual([
+      expect.stringContaining('row 2: cannot parse the hours'),
+    ]);
+    expect(await importer.getOnlySpot()).toMatchObject({
+      hours: [],
+      hoursNote: '10時から日没まで',
+    });
+  });
+
+  it('names an unknown column', async () => {
+    const { warnings } = await importer.importCsv({ 電話: '03-0000-0000' });
+    expect(warnings).toEqual([
+      expect.stringContaining('unknown columns "電話"'),
+    ]);
+  });
+});
+
+describe('an unusable file', () => {
+  const importPath = path =>
+    importer.service.importFiles([path], {
+      sourceName: 'survey',
+      encoding: 'utf-8',
+      onProgress: () => {},
+    });
+
+  it.each([
+    [201, 'the limit of one import is 200 MB'],
+    [26, 'larger than 25 MB, the limit for a CSV'],
+  ])('is refused at %i MB', async (megabytes, expectedMessage) => {
+    const path = await importer.writeFile('');
+    await truncate(path, megabytes * 1e6);
+    await expect(importPath(path)).rejects.toThrow(expectedMessage);
+  });
+
+  it('is named when it does not exist', async () => {
+    await expect(importPath('missing.csv')).rejects.toThrow(
+      /Cannot read .*missing\.csv/,
+    );
+  });
+
+  it.each([
+    ['{"features": [', 'is not valid JSON'],
+    ['{"type": "Feature"}', 'is not a GeoJSON FeatureCollection'],
+  ])('is named when its content is %s', async (text, expectedMessage) => {
+    await expect(importer.importContent(text)).rejects.toThrow(expectedMessage);
+  });
+});
