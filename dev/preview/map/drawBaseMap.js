@@ -14,7 +14,9 @@ const DARK_COLORS = {
   label: '#A3ACD1',
 };
 
-const MIN_SCALE_FOR_STATIONS = 2 ** 19.5;
+const LABEL_WIDTH = 64;
+const LABEL_HEIGHT = 24;
+const MIN_SCALE_FOR_STATIONS = 2 ** 16;
 /** The coastline is coarse, so at a large scale it would put seaside streets in the water. */
 const MAX_SCALE_FOR_COASTLINE = 2 ** 21;
 
@@ -69,9 +71,20 @@ export function drawBaseMap(canvas, camera, viewport, isDark) {
       lineWidth: 1,
       font: '11px MPLUS1p-Regular, sans-serif',
     });
+    const labelledPoints = [];
     for (const station of stations) {
       const { x, y } = toScreenPoint(station, camera, viewport);
-      if (x > 0 && x < width && y > 0 && y < height) {
+      const overlapsLabel = point =>
+        Math.abs(point.x - x) < LABEL_WIDTH &&
+        Math.abs(point.y - y) < LABEL_HEIGHT;
+      if (
+        x > 0 &&
+        x < width &&
+        y > 0 &&
+        y < height &&
+        !labelledPoints.some(overlapsLabel)
+      ) {
+        labelledPoints.push({ x, y });
         context.beginPath();
         context.arc(x, y, 3.5, 0, 2 * Math.PI);
         context.fillStyle = colors.land;

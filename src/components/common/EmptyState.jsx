@@ -6,7 +6,7 @@ import { layoutStyles } from './layoutStyles';
 import { MutedText, ThemedText } from './ThemedText';
 
 /** An empty or error state. `action` is optional and holds the props of an ActionButton. */
-export function EmptyState({ icon, title, body, action }) {
+export function EmptyState({ icon, title, body, action, children }) {
   return (
     <View style={styles.container}>
       <IconTile icon={icon} size={72} />
@@ -17,9 +17,10 @@ export function EmptyState({ icon, title, body, action }) {
       >
         {title}
       </ThemedText>
-      <MutedText variant="body" style={layoutStyles.centredText}>
+      <MutedText variant="body" style={[layoutStyles.centredText, styles.body]}>
         {body}
       </MutedText>
+      {children}
       {action && (
         <ActionButton style={[styles.spaced, styles.action]} {...action} />
       )}
@@ -28,7 +29,7 @@ export function EmptyState({ icon, title, body, action }) {
 }
 
 /** An EmptyState that fits the Map's sheet. */
-export function CompactEmptyState({ icon, title, body, action }) {
+export function CompactEmptyState({ icon, title, body, action, children }) {
   return (
     <View style={styles.compactContainer}>
       <View style={layoutStyles.row}>
@@ -40,6 +41,7 @@ export function CompactEmptyState({ icon, title, body, action }) {
           <MutedText>{body}</MutedText>
         </View>
       </View>
+      {children}
       <ActionButton {...action} />
     </View>
   );
@@ -54,6 +56,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xl,
   },
   spaced: { marginTop: SPACING.sm },
+  body: { marginBottom: SPACING.xs },
   action: { paddingHorizontal: SPACING.xl },
-  compactContainer: { gap: SPACING.md },
+  compactContainer: { gap: 10 },
 });

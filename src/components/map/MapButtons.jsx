@@ -4,14 +4,18 @@ import { RADII, SHADOWS } from '../../config/theme';
 import { ActionButton } from '../common/ActionButton';
 import { IconButton } from '../common/IconButton';
 
-export function RoundMapButton(buttonProps) {
+export function RoundMapButton({ isPrimary = false, ...buttonProps }) {
   const { colors } = useTheme();
   return (
     <IconButton
+      color={isPrimary ? colors.onPrimary : colors.primary}
       style={[
         styles.floating,
         styles.round,
-        { backgroundColor: colors.card, borderColor: colors.outlineVariant },
+        {
+          backgroundColor: isPrimary ? colors.primary : colors.card,
+          borderColor: colors.outlineVariant,
+        },
       ]}
       {...buttonProps}
     />

@@ -18,6 +18,7 @@ import { layoutStyles } from '../common/layoutStyles';
 import { MutedText, ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 import { useIsNarrow } from '../common/useIsNarrow';
+import { SpotName } from './SpotName';
 import { AlternativeRow } from './SuggestionRows';
 
 /** @param {{nearest: import('../../domain/nearestSpot').NearestResult}} props `note` qualifies the result. */
@@ -74,13 +75,12 @@ export function NearestCard({
         <View style={layoutStyles.row}>
           {!isNarrow && <IconTile icon={spot.category} />}
           <View style={layoutStyles.fill}>
-            <ThemedText
+            <SpotName
+              name={spot.name}
               variant="heading"
-              numberOfLines={2}
+              numberOfLines={3}
               maxFontSizeMultiplier={1.5}
-            >
-              {spot.name}
-            </ThemedText>
+            />
             <MutedText>{subtitle}</MutedText>
           </View>
           <TravelFigure distanceMeters={distanceMeters} distance={distance} />

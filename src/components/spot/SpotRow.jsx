@@ -18,6 +18,7 @@ import { MutedText, ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
 import { useIsNarrow } from '../common/useIsNarrow';
 import { FavouriteButton } from './FavouriteButton';
+import { SpotName } from './SpotName';
 
 /** The remaining props are the fields of `getOpeningSummary`, so a clock tick re-renders only a row that it changes. */
 export const SpotRow = memo(function SpotRow({
@@ -80,9 +81,7 @@ export const SpotRow = memo(function SpotRow({
         <View style={styles.text}>
           <View style={styles.summary}>
             <View style={layoutStyles.fill}>
-              <ThemedText variant="label" color={textColor}>
-                {spot.name}
-              </ThemedText>
+              <SpotName name={spot.name} variant="label" color={textColor} />
               <MutedText>{subtitle}</MutedText>
             </View>
             <View style={styles.distance}>

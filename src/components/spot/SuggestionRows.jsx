@@ -71,14 +71,11 @@ export function BeyondRadiusRow({ entry, nowMs, isApproximate, onOpenDetail }) {
         t,
       )}
       onPress={() => onOpenDetail(spot)}
-      style={[
-        styles.row,
-        styles.outlined,
-        { borderColor: colors.outlineVariant },
-      ]}
+      style={[styles.row, styles.outlined, { borderColor: colors.primary }]}
     >
       <ThemedText variant="label">{title}</ThemedText>
       <MutedText>{subtitle}</MutedText>
+      <MutedText numberOfLines={1}>{spot.address}</MutedText>
       <View style={styles.badges}>
         <BadgeList badges={badges} />
       </View>

@@ -19,12 +19,13 @@ import { useOrigin } from '../../hooks/useOrigin';
 import { useSpotActions } from '../../hooks/useSpotActions';
 import { useSurroundings } from '../../hooks/useSurroundings';
 
-/** What the card (`isCompact`) and the list show in place of spots: why, what to do, and the nearest spot beyond. */
+/** What the card (`isCompact`) and the list show in place of spots: why, the nearest spot beyond, and what to do. */
 export function NoSpotsInRadius({ isCompact = false }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const {
     emptyReason,
+    nearest,
     radiusKm,
     isRefreshing,
     refreshTiles,
@@ -52,18 +53,22 @@ export function NoSpotsInRadius({ isCompact = false }) {
     },
   }[emptyReason];
   const getText = name => t(`noSpots.${emptyReason}.${name}`, { radiusKm });
+  const isRadiusLoaded = emptyReason !== 'notLoaded';
   const State = isCompact ? CompactEmptyState : EmptyState;
 
   return (
-    <View style={styles.container}>
-      <State
-        icon={icon}
-        title={getText('title')}
-        body={getText('body')}
-        action={{ label: getText('action'), ...action }}
-      />
-      {emptyReason !== 'notLoaded' && <NearestBeyondRadius />}
-    </View>
+    <State
+      icon={icon}
+      title={getText('title')}
+      body={getText('body')}
+      action={{
+        label: getText('action'),
+        tone: isRadiusLoaded && nearest ? 'secondary' : 'primary',
+        ...action,
+      }}
+    >
+      {isRadiusLoaded && <NearestBeyondRadius />}
+    </State>
   );
 }
 
@@ -76,24 +81,32 @@ function NearestBeyondRadius() {
     onOpenDetail: useSpotActions().openDetail,
   };
 
-  if (loadStatus === 'loading') {
-    return <Skeleton label={t('common.loading')} rowCount={1} />;
+  if (loadStatus === 'loaded' && !nearest) {
+    return null;
   }
   return (
-    <>
-      {nearest && <BeyondRadiusRow entry={nearest.selected} {...rowProps} />}
-      {nearest?.alternative && (
-        <AlternativeRow alternative={nearest.alternative} {...rowProps} />
+    <View style={styles.rows}>
+      {loadStatus === 'loading' ? (
+        <Skeleton label={t('common.loading')} rowCount={1} />
+      ) : (
+        <>
+          {nearest && (
+            <BeyondRadiusRow entry={nearest.selected} {...rowProps} />
+          )}
+          {nearest?.alternative && (
+            <AlternativeRow alternative={nearest.alternative} {...rowProps} />
+          )}
+        </>
       )}
       {loadStatus === 'failed' && (
         <MutedText style={layoutStyles.centredText}>
           {t('card.failed')}
         </MutedText>
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, gap: SPACING.sm },
+  rows: { alignSelf: 'stretch', gap: SPACING.sm },
 });
