@@ -7,7 +7,7 @@ const VOWEL_INITIAL_READINGS = Object.entries({
   浦: /ura(?!.*ura)/,
   海: /umi(?!.*umi)/,
   牛: /ushi(?!.*ushi)/,
-  梅: /(?<=..)ume/,
+  梅: /(?<=[^aeiou]o)ume/,
   魚: /uo/,
   岡: /oka(?!.*oka)/,
   丘: /oka(?!.*oka)/,

@@ -13,7 +13,7 @@ const VARIANT_CHARACTER = new RegExp(
 );
 
 // 千駄ヶ谷, 霞が関, 四ツ谷 and 三ノ宮 are also written with another particle or with none.
-const LINKING_PARTICLE = /(?<=\p{sc=Han})[ヶヵけがつっの之](?=\p{sc=Han}|$)/gu;
+const LINKING_PARTICLE = /(?<=\p{sc=Han})[ヶヵけがつっの之](?=\p{sc=Han})/gu;
 const STREET_NUMBER = /(?<!\d)\d{1,2}(?=条|丁目|線|番|号)/g;
 const KANJI_DIGITS = ['', ...'一二三四五六七八九'];
 
@@ -36,7 +36,7 @@ function foldRomaji(text) {
     .replace(/m(?=[bmp])/g, 'n')
     .replace(/t(?=ch)|d(?=zu)|(?<=o)h(?=[^aeiouy]|$)/g, '')
     .replace(/o[ou]+/g, 'o')
-    .replace(/([a-z])\1+/g, '$1');
+    .replace(/([a-z])\1/g, '$1');
 }
 
 /** Maps the usual spellings of one name to one key of letters and digits. Kana is not romanized. */

@@ -8,18 +8,18 @@ import { locateMunicipalities } from './municipality-points.js';
 import { collectStations, readRailLines } from './railways.js';
 import { readSettlements } from './settlements.js';
 import { applyPrefectureOverrides, nameStations } from './station-overrides.js';
-import { createStationRomanizer } from './station-romanizer.js';
 import { locateTowns } from './town-points.js';
+import { createWordDictionary } from './word-dictionary.js';
 
 const PLACE_FIELDS = ['name', 'nameEn', 'lat', 'lng', 'prefecture'];
 
 const railLines = readRailLines();
 const sourceStations = applyPrefectureOverrides(collectStations(railLines));
 const settlements = readSettlements();
-const municipalities = locateMunicipalities(
-  readPostalMunicipalities(),
-  settlements,
-);
+const municipalities = locateMunicipalities(readPostalMunicipalities(), [
+  ...settlements,
+  ...sourceStations,
+]);
 const namedPoints = assignMunicipalities(
   [
     ...sourceStations.map(point => ({ ...point, placeType: 'station' })),
@@ -31,7 +31,7 @@ const namedPoints = assignMunicipalities(
 const pointsByType = groupBy(namedPoints, point => point.placeType);
 const stations = nameStations(
   pointsByType.get('station'),
-  await createStationRomanizer(municipalities),
+  await createWordDictionary(municipalities),
 );
 
 writeJson('src/config/japanOutline.json', buildJapanOutline());

@@ -1,7 +1,15 @@
-import { roundCoordinate } from '../../../server/src/places/geometry.js';
+import {
+  createNearestFinder,
+  getDistanceKm,
+  roundCoordinate,
+} from '../../../server/src/places/geometry.js';
 import { groupBy } from '../../../server/src/places/group-by.js';
 import { createSearchKey } from '../../../server/src/places/search-key.js';
 import { parsePoint, readOverrides, requirePackage } from './files.js';
+
+const SAME_CENTRE_DISTANCE_KM = 2.5;
+// A point this much nearer to another municipality only shares the name.
+const MAX_CENTRE_DISTANCE_RATIO = 2;
 
 function readKnownPoints() {
   const rows = [
@@ -39,33 +47,59 @@ function listCitiesWithWards(municipalities) {
   }));
 }
 
-function findSameNameSettlement(municipality, settlements) {
-  const key = createSearchKey(municipality.nameEn.replace(/-\w+$/, ''));
-  return settlements.find(
-    settlement =>
-      settlement.possiblePrefectures.includes(municipality.prefecture) &&
-      createSearchKey(settlement.name) === key,
-  );
+/** Some known points are the centroid of a mountainous area. A station or settlement with the municipality's name marks where its people live. */
+function chooseCentre(knownPoint, sameNamePoints, findKnownPoints) {
+  if (!knownPoint) {
+    return sameNamePoints[0];
+  }
+  if (
+    sameNamePoints.some(
+      point => getDistanceKm(point, knownPoint) < SAME_CENTRE_DISTANCE_KM,
+    )
+  ) {
+    return knownPoint;
+  }
+  const isInMunicipality = point => {
+    const [nearest] = findKnownPoints(point, { maxCount: 1 });
+    return (
+      getDistanceKm(point, knownPoint) <=
+      MAX_CENTRE_DISTANCE_RATIO * getDistanceKm(point, nearest)
+    );
+  };
+  return sameNamePoints.find(isInMunicipality) ?? knownPoint;
 }
 
 /** Returns `municipalities` with coordinates, and one more entry without towns for each city that has wards. */
-export function locateMunicipalities(municipalities, settlements) {
+export function locateMunicipalities(municipalities, namedPoints) {
   const knownPoints = readKnownPoints();
+  const findKnownPoints = createNearestFinder([...knownPoints.values()]);
+  const namedPointsByKey = groupBy(namedPoints, point =>
+    createSearchKey(point.name),
+  );
   return [...municipalities, ...listCitiesWithWards(municipalities)].map(
     municipality => {
-      const fullName = municipality.prefecture + municipality.name;
-      const point =
-        knownPoints.get(createSearchKey(fullName)) ??
-        findSameNameSettlement(municipality, settlements);
-      if (!point) {
+      const { prefecture, name, nameEn } = municipality;
+      const sameNamePoints = [
+        nameEn.replace(/-\w+$/, ''),
+        name,
+        name.slice(0, -1),
+      ]
+        .flatMap(text => namedPointsByKey.get(createSearchKey(text)) ?? [])
+        .filter(point => point.possiblePrefectures.includes(prefecture));
+      const centre = chooseCentre(
+        knownPoints.get(createSearchKey(prefecture + name)),
+        sameNamePoints,
+        findKnownPoints,
+      );
+      if (!centre) {
         throw new Error(
-          `No source locates ${fullName}. Add it to municipality-points.csv.`,
+          `No source locates ${prefecture}${name}. Add it to municipality-points.csv.`,
         );
       }
       return {
         ...municipality,
-        lat: roundCoordinate(point.lat),
-        lng: roundCoordinate(point.lng),
+        lat: roundCoordinate(centre.lat),
+        lng: roundCoordinate(centre.lng),
       };
     },
   );

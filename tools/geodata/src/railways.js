@@ -52,6 +52,17 @@ export function readRailLines() {
   return railLines;
 }
 
+/** The source lists each section of a long line, and each route of a tramway, as a line. */
+const getLineFamily = lineName =>
+  /系統|^広電/.test(lineName) ? 'tramway' : lineName.split(/[(（]/)[0];
+
+/** Groups the stops that have one name and are one station. */
+export function groupStops(stops) {
+  return [
+    ...groupBy(stops, stop => createSearchKey(stop.name)).values(),
+  ].flatMap(clusterStops);
+}
+
 function clusterStops(sameNameStops) {
   const clusters = [];
   for (const stop of sameNameStops) {
@@ -72,20 +83,16 @@ export function collectStations(railLines) {
   const stops = railLines.flatMap(line =>
     line.stops.map(stop => ({ ...stop, line })),
   );
-  const stations = [
-    ...groupBy(stops, stop => createSearchKey(stop.name)).values(),
-  ]
-    .flatMap(clusterStops)
-    .map(cluster => ({
-      name: cluster[0].name,
-      lat: cluster[0].lat,
-      lng: cluster[0].lng,
-      aliases: cluster.flatMap(stop => stop.aliases),
-      lineCount: new Set(cluster.map(stop => stop.line)).size,
-      possiblePrefectures: PREFECTURE_NAMES.filter(prefecture =>
-        cluster.every(stop => stop.line.prefectures.includes(prefecture)),
-      ),
-    }));
+  const stations = groupStops(stops).map(cluster => ({
+    name: cluster[0].name,
+    lat: cluster[0].lat,
+    lng: cluster[0].lng,
+    aliases: cluster.flatMap(stop => stop.aliases),
+    lineCount: new Set(cluster.map(stop => getLineFamily(stop.line.name))).size,
+    possiblePrefectures: PREFECTURE_NAMES.filter(prefecture =>
+      cluster.every(stop => stop.line.prefectures.includes(prefecture)),
+    ),
+  }));
   const addedStations = readOverrides('added-stations').map(row => ({
     name: row.name,
     ...parsePoint(row),

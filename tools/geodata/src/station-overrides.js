@@ -1,5 +1,7 @@
 import { createSearchKey } from '../../../server/src/places/search-key.js';
 import { readOverrides } from './files.js';
+import { groupStops } from './railways.js';
+import { romanizeStation } from './station-romanizer.js';
 
 /** Replaces each station that a row of `tableName` matches. A row that matches none is an error. */
 function applyOverrides(stations, tableName, isMatch, getChanges) {
@@ -42,7 +44,7 @@ function removeRedundantAliases(station) {
 }
 
 /** Gives each station its current name, its English name and its aliases. */
-export function nameStations(stations, romanizeStation) {
+export function nameStations(stations, dictionary) {
   const renamedStations = applyOverrides(
     stations,
     'renamed-stations',
@@ -52,15 +54,16 @@ export function nameStations(stations, romanizeStation) {
       aliases: [
         ...station.aliases,
         station.name,
-        romanizeStation(station).nameEn,
+        ...romanizeStation(station, dictionary).readings,
       ],
     }),
   );
-  const romanizedStations = renamedStations.map(station => {
-    const { nameEn, readings } = romanizeStation(station);
+  // Renaming gave two stations at Haneda Airport the same name.
+  const romanizedStations = groupStops(renamedStations).map(([station]) => {
+    const { nameEn, readings } = romanizeStation(station, dictionary);
     return { ...station, nameEn, aliases: [...station.aliases, ...readings] };
   });
-  return applyOverrides(
+  const namedStations = applyOverrides(
     romanizedStations,
     'station-names',
     isInRowPrefecture,
@@ -68,5 +71,13 @@ export function nameStations(stations, romanizeStation) {
       nameEn: row.nameEn,
       aliases: [...station.aliases, ...(row.aliases?.split('|') ?? [])],
     }),
-  ).map(removeRedundantAliases);
+  );
+  const unreadableStations = namedStations.filter(station => !station.nameEn);
+  if (unreadableStations.length > 0) {
+    const names = unreadableStations.map(station => station.name).join(', ');
+    throw new Error(
+      `No source gives the reading of ${names}. Add each to station-names.csv.`,
+    );
+  }
+  return namedStations.map(removeRedundantAliases);
 }

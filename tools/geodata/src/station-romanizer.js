@@ -1,70 +1,64 @@
-import path from 'node:path';
-import { promisify } from 'node:util';
-import kuromoji from 'kuromoji';
-import { isKana } from 'wanakana';
-import { getDistanceKm } from '../../../server/src/places/geometry.js';
-import { groupBy } from '../../../server/src/places/group-by.js';
 import { romanizeName } from '../../../server/src/places/romanize.js';
-import { readOverrides, requirePackage } from './files.js';
 
 const LOCAL_DISTANCE_KM = 30;
 // The segmentation with the lowest total cost wins, so fewer words and better sources are preferred.
 const WORD_COSTS = {
-  override: 8,
+  englishCharacter: -20,
   localName: 10,
+  override: 12,
   dictionary: 19,
   distantName: 20,
+  suffix: 20,
   singleCharacter: 40,
 };
-const GENERIC_SUFFIX_EN = /-?(shi|ku|cho|machi|mura|son)$/;
 
-const normalizeParticles = name =>
-  name.replace(/[ヶケが]/g, 'ケ').replace(/[ノの之]/g, 'ノ');
+const isSuffix = word => /^[a-z]/.test(word.nameEn);
+const capitalize = text => text.replace(/^./, letter => letter.toUpperCase());
 
-/** A town also gives the reading of its name without 町, and of the former municipality that starts it. */
-function listTownWords({ name, nameEn }) {
-  const stem = /^(.{2,}?)町/.exec(name)?.[1];
-  const stemEn = /^(.{2,}?)(cho|machi)/.exec(nameEn)?.[1];
-  return stem && stemEn
-    ? [
-        { name, nameEn },
-        { name: stem, nameEn: stemEn },
-      ]
-    : [{ name, nameEn }];
+function getOverrideCost(word) {
+  if (word.reading) {
+    return WORD_COSTS.override + word.name.length * WORD_COSTS.englishCharacter;
+  }
+  return isSuffix(word) && word.name.length === 1
+    ? WORD_COSTS.suffix
+    : WORD_COSTS.override;
 }
 
-function indexPlaceWords(municipalities) {
-  const words = municipalities.flatMap(municipality =>
-    [
-      {
-        name: municipality.name.replace(/^.+市(?=.+区$)/, '').slice(0, -1),
-        nameEn: municipality.nameEn
-          .split(',')[0]
-          .replace(GENERIC_SUFFIX_EN, ''),
-      },
-      ...municipality.towns.flatMap(listTownWords),
-    ].map(word => ({ ...word, municipality })),
-  );
-  return groupBy(words, word => normalizeParticles(word.name));
+/** Japan Post's reading of a nearby name is preferred to kuromoji's, since readings are local. */
+function findWord(station, start, end, dictionary) {
+  const name = station.name.slice(start, end);
+  const createWord = (nameEn, cost) =>
+    nameEn ? { name, nameEn, cost } : undefined;
+  const override = dictionary.overrideWords.get(name);
+  if (override && !(start === 0 && isSuffix(override))) {
+    return { ...override, cost: getOverrideCost(override) };
+  }
+  if (/^([A-Z]+|\d+|・)$/.test(name)) {
+    return createWord(name, WORD_COSTS.override);
+  }
+  const [nearest] = dictionary.findPlaceWords(name, station);
+  const { nameEn, isOneWord } = dictionary.analyzeText(name);
+  if (name.length === 1 && name !== station.name) {
+    return createWord(
+      (nearest?.nameEn ?? nameEn).toLowerCase(),
+      WORD_COSTS.singleCharacter,
+    );
+  }
+  if (nearest?.distanceKm < LOCAL_DISTANCE_KM) {
+    return createWord(nearest.nameEn, WORD_COSTS.localName);
+  }
+  return isOneWord && nameEn
+    ? createWord(nameEn, WORD_COSTS.dictionary)
+    : createWord(nearest?.nameEn, WORD_COSTS.distantName);
 }
 
-function createTokenizer() {
-  const builder = kuromoji.builder({
-    dicPath: path.join(
-      requirePackage.resolve('kuromoji/package.json'),
-      '../dict',
-    ),
-  });
-  return promisify(builder.build).call(builder);
-}
-
-/** Splits `name` into the sequence of words with the lowest total cost. */
-function segmentName(name, findWord) {
+/** Returns the cheapest sequence of words that spells the station's name, or none if a kanji has no reading. */
+function segmentName(station, dictionary) {
   const bestByLength = [{ cost: 0, words: [] }];
-  for (let end = 1; end <= name.length; end++) {
-    bestByLength[end] = { cost: Infinity };
+  for (let end = 1; end <= station.name.length; end++) {
+    bestByLength[end] = { cost: Infinity, words: [] };
     for (let start = 0; start < end; start++) {
-      const word = findWord(name.slice(start, end));
+      const word = findWord(station, start, end, dictionary);
       const cost = bestByLength[start].cost + (word?.cost ?? Infinity);
       if (cost < bestByLength[end].cost) {
         bestByLength[end] = {
@@ -74,81 +68,72 @@ function segmentName(name, findWord) {
       }
     }
   }
-  return bestByLength.at(-1).words;
+  return bestByLength.at(-1).words.filter(word => word.name !== '・');
 }
 
-/** Signs put a space beside an English word, and a hyphen between Japanese words. */
-function joinWords(words) {
-  return words
-    .map(word => (word.reading ? ` ${word.nameEn} ` : word.nameEn))
-    .join('-')
-    .replace(/ - ?|- /g, ' ')
-    .trim();
-}
-
-/**
- * Returns a function that gives a station's English name and its other likely readings in romaji.
- * Japan Post's reading of a nearby name is preferred to the dictionary's, since readings are local.
- */
-export async function createStationRomanizer(municipalities) {
-  const tokenizer = await createTokenizer();
-  const placeWords = indexPlaceWords(municipalities);
-  const overrideWords = new Map(
-    readOverrides('words').map(word => [word.name, word]),
-  );
-
-  const romanizeTokens = (text, tokens) =>
-    romanizeName(
-      text,
-      tokens.map(token => token.reading ?? token.surface_form).join(''),
+/** Splits a word that a source has whole but signs hyphenate: Shin-Yokohama, Ohori-Koen. */
+function splitCompound(word, station, dictionary) {
+  for (let index = 1; index < word.name.length - 1; index++) {
+    const [headName, tailName] = [
+      word.name.slice(0, index),
+      word.name.slice(index),
+    ];
+    const head = dictionary.overrideWords.get(headName);
+    const hasPrefix = head && !isSuffix(head) && !tailName.endsWith('町');
+    const tail = [
+      dictionary.overrideWords.get(tailName),
+      ...(hasPrefix ? dictionary.findPlaceWords(tailName, station) : []),
+    ].find(
+      candidate =>
+        candidate && word.nameEn.endsWith(candidate.nameEn.toLowerCase()),
     );
-
-  function findWord(text, station) {
-    if (overrideWords.has(text) || /^([A-Z]+|\d+)$/.test(text)) {
-      return {
-        nameEn: text,
-        ...overrideWords.get(text),
-        cost: WORD_COSTS.override,
-      };
+    if (tail) {
+      return [
+        {
+          name: headName,
+          nameEn: word.nameEn.slice(0, -tail.nameEn.length).replace(/-$/, ''),
+        },
+        { name: tailName, nameEn: tail.nameEn },
+      ];
     }
-    const [nearest] = (placeWords.get(normalizeParticles(text)) ?? [])
-      .map(({ nameEn, municipality }) => ({
-        nameEn,
-        distanceKm: getDistanceKm(municipality, station),
-      }))
-      .sort((first, second) => first.distanceKm - second.distanceKm);
-    const tokens = tokenizer.tokenize(text);
-    if (text.length === 1 && text !== station.name) {
-      return {
-        nameEn: nearest?.nameEn ?? romanizeTokens(text, tokens),
-        cost: WORD_COSTS.singleCharacter,
-      };
-    }
-    if (nearest?.distanceKm < LOCAL_DISTANCE_KM) {
-      return { nameEn: nearest.nameEn, cost: WORD_COSTS.localName };
-    }
-    if (isKana(text) || (tokens.length === 1 && tokens[0].reading)) {
-      return {
-        nameEn: romanizeTokens(text, tokens),
-        cost: WORD_COSTS.dictionary,
-      };
-    }
-    return nearest && { nameEn: nearest.nameEn, cost: WORD_COSTS.distantName };
   }
+  return [word];
+}
 
-  return station => {
-    const dictionaryReading = romanizeTokens(
-      station.name,
-      tokenizer.tokenize(station.name),
+/** Signs put a space beside an English word, nothing before a one-kanji suffix, and otherwise a hyphen. */
+function getSeparator(previousWord, word) {
+  const isEnglish = ({ name, reading }) => reading || name === 'JR';
+  if (!isSuffix(word)) {
+    return isEnglish(previousWord) || isEnglish(word) ? ' ' : '-';
+  }
+  const isAttached =
+    word.name.length === 1 &&
+    word.name !== '前' &&
+    !isEnglish(previousWord) &&
+    !/\d$/.test(previousWord.name);
+  return isAttached ? '' : '-';
+}
+
+/** Returns the station's English name, which is empty if it cannot be read, and its likely readings in romaji. */
+export function romanizeStation(station, dictionary) {
+  const words = segmentName(station, dictionary).flatMap(word =>
+    word.reading ? word : splitCompound(word, station, dictionary),
+  );
+  const nameEn = words
+    .map(
+      (word, index) =>
+        (index > 0 ? getSeparator(words[index - 1], word) : '') + word.nameEn,
+    )
+    .join('');
+  const reading = words
+    .map(word => (word.reading ? romanizeName('', word.reading) : word.nameEn))
+    .join('');
+  const readings = [reading, dictionary.analyzeText(station.name).nameEn];
+  if (station.name.endsWith('町')) {
+    readings.push(
+      reading.replace(/machi$/, 'cho'),
+      reading.replace(/cho$/, 'machi'),
     );
-    const words = segmentName(station.name, text =>
-      findWord(text, station),
-    ) ?? [{ nameEn: dictionaryReading }];
-    const reading = words
-      .map(word =>
-        word.reading ? romanizeName('', word.reading) : word.nameEn,
-      )
-      .join('');
-    return { nameEn: joinWords(words), readings: [reading, dictionaryReading] };
-  };
+  }
+  return { nameEn: capitalize(nameEn), readings };
 }

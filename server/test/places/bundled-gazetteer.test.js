@@ -1,0 +1,67 @@
+import { describe, expect, it } from 'vitest';
+import {
+  readBundledMunicipalities,
+  readBundledPostalCodes,
+  readBundledStations,
+  readBundledTowns,
+} from '../../src/places/bundled-gazetteer.js';
+import { PREFECTURE_NAMES } from '../../src/places/prefectures.js';
+
+const stations = await readBundledStations();
+
+describe.each([
+  ['stations', stations],
+  ['municipalities', await readBundledMunicipalities()],
+  ['towns', await readBundledTowns()],
+])('the bundled %s', (_tableName, places) => {
+  it('cover the 47 prefectures', () => {
+    expect(new Set(places.map(place => place.prefecture))).toEqual(
+      new Set(PREFECTURE_NAMES),
+    );
+  });
+
+  it("are within Japan's bounding box", () => {
+    expect(
+      places.filter(
+        ({ lat, lng }) => !(lat > 24 && lat < 46 && lng > 122 && lng < 146),
+      ),
+    ).toEqual([]);
+  });
+});
+
+describe('the bundled stations', () => {
+  it('have a Japanese and an English name', () => {
+    expect(
+      stations.filter(
+        ({ name, nameEn }) =>
+          !name.endsWith('駅') ||
+          !/^[A-Z]\w*((['.]? |[-·])\w+)* Station$/.test(nameEn),
+      ),
+    ).toEqual([]);
+  });
+
+  it.each([
+    ['町田駅', '東京都'],
+    ['登戸駅', '神奈川県'],
+    ['舞浜駅', '千葉県'],
+    ['葛西臨海公園駅', '東京都'],
+    ['川西池田駅', '兵庫県'],
+  ])('put %s, near a border, in %s', (name, expectedPrefecture) => {
+    expect(stations.find(station => station.name === name).prefecture).toBe(
+      expectedPrefecture,
+    );
+  });
+});
+
+describe('the bundled postal codes', () => {
+  it('keep their leading zero', async () => {
+    const entries = await readBundledPostalCodes();
+
+    expect(entries.find(entry => entry.postalCode === '0600001')).toEqual({
+      postalCode: '0600001',
+      prefecture: '北海道',
+      municipality: '札幌市中央区',
+      town: '北一条西',
+    });
+  });
+});
