@@ -62,6 +62,20 @@ describe('an edited export', () => {
     });
   });
 
+  it('changes nothing when it is imported again', async () => {
+    const { id } = await importOsmSpot({ opening_hours: '24/7' });
+    const csvText = `id,hours\n${id},9時から日没まで`;
+    await importer.importContent(csvText);
+    const { counts } = await importer.importContent(csvText);
+    expect(counts).toMatchObject({ updated: 0, unchanged: 1 });
+  });
+
+  it("drops the old hours' note when it has new hours and no note column", async () => {
+    const { id } = await importOsmSpot({ opening_hours: '24/7' });
+    await importer.importContent(`id,hours\n${id},9:00-18:00`);
+    expect((await importer.getOnlySpot()).hoursNote).toBeNull();
+  });
+
   it('corrects a spot inserted by SQL', async () => {
     await insertSpot(importer.testApp.database);
     await importer.importEditedExport({ category: 'other' });

@@ -27,14 +27,13 @@ export function selectSpotFields(values) {
 /** @param {import('./parse-csv-rows.js').CsvRow} row */
 export function createCsvRecord({ origin, values }, sourceName) {
   assertRequiredColumns(origin, values);
-  const isExported =
-    Boolean(values.sourceName) && SPOT_ID.test(values.id ?? '');
+  const isExported = Boolean(values.sourceName);
   return new SourceRecord({
     origin,
     kind: SOURCE_KINDS.csv,
     sourceName,
     key: values.id && normalizeLine(values.id),
-    spotId: isExported ? values.id : null,
+    spotId: isExported && SPOT_ID.test(values.id ?? '') ? values.id : null,
     name: normalizeLine(values.name),
     nameEn: values.nameEn && normalizeLine(values.nameEn),
     brand: values.chain,

@@ -24,10 +24,10 @@ export function findCorrections(rows, spots, summary) {
       summary.addOutcome('skipped', REASONS.notListed);
       continue;
     }
-    const { status, ...fields } = {
-      ...findChangedFields(values, spot),
-      ...findChangedSchedule(row, spot, summary),
-    };
+    const { status, ...fields } = findChangedFields(spot, {
+      ...selectSpotFields(values),
+      ...parseEditedSchedule(row, spot, summary),
+    });
     if (!canShareId(spot, { ...spot, ...fields })) {
       throw new ImportError(
         `${origin}: the id ${quoteValue(spot.id)} belongs to ${quoteValue(spot.name)}, which has another name and position. Give a new store another id, or none.`,
@@ -49,17 +49,22 @@ export function findCorrections(rows, spots, summary) {
   return { corrections, removedIds };
 }
 
-function findChangedFields(values, spot) {
+function findChangedFields(spot, fields) {
   return Object.fromEntries(
-    Object.entries(selectSpotFields(values)).filter(
-      ([fieldName, value]) => value !== spot[fieldName],
+    Object.entries(fields).filter(
+      ([fieldName, value]) => !isDeepStrictEqual(value, spot[fieldName]),
     ),
   );
 }
 
-function findChangedSchedule({ origin, values }, spot, summary) {
+function parseEditedSchedule({ origin, values }, spot, summary) {
   const currentCells = formatScheduleCells(spot);
-  const { hours, closedDays, hoursNote } = { ...currentCells, ...values };
+  const {
+    hours = currentCells.hours,
+    closedDays = currentCells.closedDays,
+    // The current note is the source text of the current hours.
+    hoursNote = hours === currentCells.hours ? currentCells.hoursNote : null,
+  } = values;
   if (isDeepStrictEqual({ hours, closedDays, hoursNote }, currentCells)) {
     return {};
   }
