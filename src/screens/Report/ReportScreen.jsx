@@ -32,6 +32,7 @@ export function ReportScreen({ navigation, route }) {
   const { field: reason } = useController({ control, name: 'reason' });
   const { field: comment } = useController({ control, name: 'comment' });
   const isSent = isSubmitting || isSubmitSuccessful;
+  const submissionRef = useRef(null);
   const scrollRef = useRef(null);
   const [isCommentFocused, setIsCommentFocused] = useState(false);
 
@@ -41,9 +42,15 @@ export function ReportScreen({ navigation, route }) {
     }
   }, [isSubmitSuccessful, navigation]);
 
+  // A second tap can arrive before the button is disabled, and then awaits the first submission.
+  function submitOnce(values) {
+    submissionRef.current ??= submitReport(spot, values);
+    return submissionRef.current;
+  }
+
   const submitForm = () =>
     handleSubmit(
-      values => submitReport(spot, values),
+      submitOnce,
       fieldErrors => fieldErrors.reason && scrollRef.current.scrollTo({ y: 0 }),
     )();
 
