@@ -12,11 +12,17 @@ import { useServices } from './useServices';
 export function usePlaceSearch(query) {
   const { api } = useServices();
   const isDisconnected = useSelector(selectIsDisconnected);
-  const [attemptIndex, setAttemptIndex] = useState(0);
+  // `places` is null in the response of a failed request.
   const [response, setResponse] = useState(null);
+  const hasResponse = response?.query === query;
+
+  // Clearing the field discards the results. Disconnecting discards a failure, so reconnecting retries.
+  if (response && (query === null || (isDisconnected && !response.places))) {
+    setResponse(null);
+  }
 
   useEffect(() => {
-    if (query === null || isDisconnected) {
+    if (query === null || hasResponse || isDisconnected) {
       return undefined;
     }
     const controller = new AbortController();
@@ -25,21 +31,21 @@ export function usePlaceSearch(query) {
         .searchPlaces(query, controller.signal)
         .catch(() => null);
       if (!controller.signal.aborted) {
-        setResponse({ query, attemptIndex, places });
+        setResponse({ query, places });
       }
     }, AREA_SEARCH.DEBOUNCE_MS);
     return () => {
       clearTimeout(timeoutId);
       controller.abort();
     };
-  }, [api, query, attemptIndex, isDisconnected]);
+  }, [api, query, hasResponse, isDisconnected]);
 
   /** @returns {'idle' | 'loading' | 'failed' | 'notFound' | 'found'} */
   function getStatus() {
     if (query === null) {
       return 'idle';
     }
-    if (response?.query !== query || response.attemptIndex !== attemptIndex) {
+    if (!hasResponse) {
       return isDisconnected ? 'failed' : 'loading';
     }
     if (response.places === null) {
@@ -52,6 +58,6 @@ export function usePlaceSearch(query) {
   return {
     status,
     places: (['loading', 'found'].includes(status) && response?.places) || [],
-    retrySearch: () => setAttemptIndex(index => index + 1),
+    retrySearch: () => setResponse(null),
   };
 }

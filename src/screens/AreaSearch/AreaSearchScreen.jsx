@@ -55,6 +55,13 @@ export function AreaSearchScreen({ navigation }) {
     }
   }, [submittedPlace, showPlace]);
 
+  function submitQuery() {
+    setInput(input => ({ ...input, isSubmitted: true }));
+    if (status === 'failed') {
+      retrySearch();
+    }
+  }
+
   return (
     <ScreenLayout title={t('search.title')} onBack={navigation.goBack}>
       <ScrollView
@@ -79,7 +86,7 @@ export function AreaSearchScreen({ navigation }) {
           onChangeText={newText =>
             setInput({ mode, text: newText, isSubmitted: false })
           }
-          onSubmit={() => setInput(input => ({ ...input, isSubmitted: true }))}
+          onSubmit={submitQuery}
         />
         {hasVisibleError && (
           <FieldError message={t(`search.errors.${error}`)} />
