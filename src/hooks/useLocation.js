@@ -3,6 +3,7 @@ import {
   selectNeedsLocationExplanation,
   selectPositionInJapan,
 } from '../store/selectors/originSelectors';
+import { selectIsLocationGranted } from '../store/slices/locationSlice';
 import { locationExplained } from '../store/slices/settingsSlice';
 import {
   openSystemSettings,
@@ -21,6 +22,7 @@ const ACTIONS = {
 export function useLocation() {
   return {
     position: useSelector(selectPositionInJapan),
+    isGranted: useSelector(selectIsLocationGranted),
     needsExplanation: useSelector(selectNeedsLocationExplanation),
     ...useActions(ACTIONS),
   };

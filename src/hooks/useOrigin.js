@@ -36,6 +36,7 @@ export function useOrigin() {
     /** The origin unless it is the position, so a position refresh leaves this unchanged. */
     area: origin.type === 'position' ? null : origin,
     originNote: getOriginNote(),
+    isAwaitingOrigin,
     isApproximate,
   };
 }

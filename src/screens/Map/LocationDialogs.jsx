@@ -1,46 +1,34 @@
 import { useTranslation } from 'react-i18next';
 import { PromptDialog } from '../../components/common/PromptDialog';
-import { useLocation } from '../../hooks/useLocation';
 
-export function LocationDialogs({
-  isBlockedDialogVisible,
-  onDismissBlockedDialog,
-}) {
+/** Each prop is `{isVisible, onConfirm, onDismiss}`. */
+export function LocationDialogs({ explanation, blocked }) {
   const { t } = useTranslation();
-  const {
-    needsExplanation,
-    dismissExplanation,
-    requestPermission,
-    openSystemSettings,
-  } = useLocation();
-
-  function confirmBlockedDialog() {
-    onDismissBlockedDialog();
-    openSystemSettings();
-  }
-
   return (
     <>
       {/* The system prompt that follows offers the choice, so this dialog has one button. */}
       <PromptDialog
-        isVisible={needsExplanation}
+        isVisible={explanation.isVisible}
         icon="locate"
         title={t('permission.explanationTitle')}
         body={t('permission.explanationBody')}
-        action={{ label: t('permission.continue'), onPress: requestPermission }}
+        action={{
+          label: t('permission.continue'),
+          onPress: explanation.onConfirm,
+        }}
         hasCancelButton={false}
-        onDismiss={dismissExplanation}
+        onDismiss={explanation.onDismiss}
       />
       <PromptDialog
-        isVisible={isBlockedDialogVisible}
+        isVisible={blocked.isVisible}
         icon="locationOff"
         title={t('permission.blockedTitle')}
         body={t('permission.blockedBody')}
         action={{
           label: t('permission.openSettings'),
-          onPress: confirmBlockedDialog,
+          onPress: blocked.onConfirm,
         }}
-        onDismiss={onDismissBlockedDialog}
+        onDismiss={blocked.onDismiss}
       />
     </>
   );

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -12,7 +11,6 @@ import { SPACING } from '../../config/theme';
 import { isInJapan } from '../../domain/japanBoundary';
 import { useArea } from '../../hooks/useArea';
 import { useFilters } from '../../hooks/useFilters';
-import { useLocation } from '../../hooks/useLocation';
 import { useOrigin } from '../../hooks/useOrigin';
 import { useServices } from '../../hooks/useServices';
 import { useSurroundings } from '../../hooks/useSurroundings';
@@ -20,6 +18,7 @@ import { NoticeBanners } from '../shared/NoticeBanners';
 import { LocationDialogs } from './LocationDialogs';
 import { NearestSheet } from './NearestSheet';
 import { useCameraFollow } from './useCameraFollow';
+import { useLocationPrompts } from './useLocationPrompts';
 import { useMapLayout } from './useMapLayout';
 import { useMapMarkers } from './useMapMarkers';
 
@@ -30,7 +29,8 @@ export function MapScreen({ navigation }) {
   const { MapView } = useServices();
   const { origin } = useOrigin();
   const { nearest } = useSurroundings();
-  const { returnToPosition } = useLocation();
+  const { isAwaitingFirstAnswer, returnToPosition, dialogProps } =
+    useLocationPrompts();
   const { selectMapArea } = useArea();
   const filterProps = useFilters();
   const layout = useMapLayout();
@@ -39,11 +39,10 @@ export function MapScreen({ navigation }) {
     layout.mapPadding,
   );
   const markers = useMapMarkers(camera.region, camera.expandCluster);
-  const [isBlockedDialogVisible, setIsBlockedDialogVisible] = useState(false);
 
-  async function recentreMap() {
+  function recentreMap() {
     camera.resetCamera();
-    setIsBlockedDialogVisible((await returnToPosition()) === 'blocked');
+    returnToPosition();
   }
 
   return (
@@ -69,7 +68,7 @@ export function MapScreen({ navigation }) {
             onReturnToPosition={recentreMap}
           />
           <FilterChips {...filterProps} />
-          <NoticeBanners />
+          {!isAwaitingFirstAnswer && <NoticeBanners />}
         </View>
         {camera.isPannedAway && isInJapan(camera.region) && (
           <PillMapButton
@@ -92,10 +91,7 @@ export function MapScreen({ navigation }) {
         />
       </View>
       <NearestSheet {...layout.sheetProps} />
-      <LocationDialogs
-        isBlockedDialogVisible={isBlockedDialogVisible}
-        onDismissBlockedDialog={() => setIsBlockedDialogVisible(false)}
-      />
+      <LocationDialogs {...dialogProps} />
     </View>
   );
 }

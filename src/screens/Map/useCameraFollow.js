@@ -25,7 +25,10 @@ export function useCameraFollow(spot, padding) {
   const [region, setRegion] = useState(homeRegion);
 
   const [lastPan, setLastPan] = useState(null);
-  const isFollowing = lastPan === null || lastPan.area !== area;
+  if (lastPan && lastPan.area !== area) {
+    setLastPan(null);
+  }
+  const isFollowing = lastPan === null;
   const stopFollowing = useCallback(() => setLastPan({ area }), [area]);
 
   // `padding` is a dependency because the region is fitted to the area inside it.

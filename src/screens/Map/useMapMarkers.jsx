@@ -27,7 +27,7 @@ export function useMapMarkers(region, onPressCluster) {
   const { dark: isDark } = useTheme();
   const { width: mapWidth } = useWindowDimensions();
   const nowMs = useNowMs();
-  const { origin } = useOrigin();
+  const { area, originNote, isAwaitingOrigin } = useOrigin();
   const { position } = useLocation();
   const { openDetail } = useSpotActions();
   const { entries, nearest } = useSurroundings();
@@ -84,19 +84,21 @@ export function useMapMarkers(region, onPressCluster) {
     content: <ClusterPin spotCount={cluster.spotCount} />,
   });
 
+  const areaLabel =
+    area?.type === 'searchedArea' ? t('map.searchedArea') : originNote;
   const createOriginMarker = ({ lat, lng }, isArea) => ({
     key: ['origin', isArea, isDark].join('/'),
     lat,
     lng,
     size: ORIGIN_PIN_SIZE,
     zIndex: Z_INDEX.origin,
-    accessibilityLabel: t(isArea ? 'map.searchedArea' : 'map.position'),
+    accessibilityLabel: isArea ? areaLabel : t('map.position'),
     content: <OriginPin isArea={isArea} />,
   });
 
   return [
     position && createOriginMarker(position, false),
-    origin.type !== 'position' && createOriginMarker(origin, true),
+    area && !isAwaitingOrigin && createOriginMarker(area, true),
     selectedSpot && createSpotMarker(selectedSpot),
     ...spots.map(createSpotMarker),
     ...clusters.map(createClusterMarker),
