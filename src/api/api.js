@@ -34,13 +34,13 @@ export function createApi(axiosConfig) {
         'tiles',
         isTile,
       );
-      const missingKey = tileKeys.find(
-        tileKey => !tiles.some(tile => tile.tileKey === tileKey),
-      );
-      if (missingKey) {
-        throw new Error(`The response lacks tile ${missingKey}.`);
-      }
-      return tiles;
+      return tileKeys.map(requestedKey => {
+        const tile = tiles.find(({ tileKey }) => tileKey === requestedKey);
+        if (!tile) {
+          throw new Error(`The response lacks tile ${requestedKey}.`);
+        }
+        return tile;
+      });
     },
 
     /** @returns {Promise<import('./schema').TilesResponse['tileKeys']>} */

@@ -20,6 +20,7 @@ export const reportFormSchema = object({
     .required('reasonRequired')
     .oneOf(REPORT.REASONS, 'reasonRequired'),
   comment: string()
+    .ensure()
     .transform(sanitizeComment)
     .test(
       'maxLength',

@@ -12,13 +12,21 @@ export const isTimestamp = value =>
 export const isArrayOf = (value, isItem) =>
   Array.isArray(value) && value.every(isItem);
 
+const isAngle = (value, maxDegrees) =>
+  Number.isFinite(value) && Math.abs(value) <= maxDegrees;
+
 export const isCoordinates = value =>
-  Number.isFinite(value?.lat) && Number.isFinite(value.lng);
+  isAngle(value?.lat, 90) && isAngle(value.lng, 180);
 
 const isNullableString = value => value === null || isString(value);
 
+const isTimeOfDay = value => isString(value) && TIME_OF_DAY.test(value);
+
 const isTimeInterval = value =>
-  TIME_OF_DAY.test(value?.open) && TIME_OF_DAY.test(value.close);
+  isTimeOfDay(value?.open) && isTimeOfDay(value.close);
+
+const isWeekdayInterval = value =>
+  isTimeInterval(value) && Number.isInteger(value.day);
 
 export function isSpot(value) {
   return (
@@ -31,15 +39,12 @@ export function isSpot(value) {
       value.sourceName,
       value.status,
     ].every(isString) &&
-    [
-      value.nameEn,
-      value.postalCode,
-      value.outletNote,
-      value.hoursNote,
-      value.lastVerifiedAt,
-    ].every(isNullableString) &&
+    [value.nameEn, value.postalCode, value.outletNote, value.hoursNote].every(
+      isNullableString,
+    ) &&
+    (value.lastVerifiedAt === null || isTimestamp(value.lastVerifiedAt)) &&
     SPOT_CATEGORIES.includes(value.category) &&
-    isArrayOf(value.hours, isTimeInterval) &&
+    isArrayOf(value.hours, isWeekdayInterval) &&
     (value.holidayHours === null ||
       isArrayOf(value.holidayHours, isTimeInterval)) &&
     isArrayOf(value.closedDays?.weekdays, Number.isInteger) &&

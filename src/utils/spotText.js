@@ -109,10 +109,13 @@ export function formatClosedDays(spot, t) {
 
 /** OpenStreetMap's licence requires its credit line wherever its data is shown. */
 export function formatSource({ sourceName }, t) {
-  const isOpenStreetMap = /openstreetmap|\bosm\b/i.test(sourceName);
-  return t('detail.source', {
-    sourceName: isOpenStreetMap
-      ? '© OpenStreetMap contributors (ODbL)'
-      : sourceName,
-  });
+  // A spot that is in several sources lists each of them.
+  const credits = sourceName
+    .split(', ')
+    .map(name =>
+      /openstreetmap|\bosm\b/i.test(name)
+        ? '© OpenStreetMap contributors (ODbL)'
+        : name,
+    );
+  return t('detail.source', { sourceName: credits.join(', ') });
 }

@@ -8,6 +8,7 @@ import { parseTimeOfDay } from '../domain/openingHours';
 import { joinParts } from './text';
 
 const END_OF_DAY = '24:00';
+const DAYS_PER_WEEK = 7;
 
 /** Formats an ISO date or datetime as its date in Japan. */
 export function formatDate(isoText, t) {
@@ -32,7 +33,7 @@ export function formatOpenStatus(spot, openStatus, nowMs, t) {
 
 /** Formats a row of the hours table, such as "07:00–02:00 (next day)". */
 export function formatInterval({ open, close }, t) {
-  if (open === '00:00' && close >= END_OF_DAY) {
+  if (open === '00:00' && close === END_OF_DAY) {
     return t('hours.openAllDay');
   }
   const formatTimeOfDay = text =>
@@ -63,7 +64,7 @@ function formatOpenState({ state, closesAtMs, opensAtMs }, nowMs, t) {
 function formatOpeningTime(opensAtMs, nowMs, t) {
   const time = formatTime(opensAtMs, t);
   return opensAtMs - nowMs >= DAY_MS
-    ? addWeekday(time, getJapanDayIndex(opensAtMs), t)
+    ? `${formatDay(getJapanDayIndex(opensAtMs), nowMs, t)} ${time}`
     : time;
 }
 
@@ -75,7 +76,7 @@ function formatClosingTime(closesAtMs, nowMs, t) {
       ? formatTime(closesAtMs, t)
       : END_OF_DAY;
   if (closesAtMs - nowMs >= DAY_MS) {
-    return addWeekday(time, dayIndex, t);
+    return `${formatDay(dayIndex, nowMs, t)} ${time}`;
   }
   return dayIndex === getJapanDayIndex(nowMs)
     ? time
@@ -86,6 +87,10 @@ function formatTime(timeMs, t) {
   return toJapanTime(timeMs).format(t('format.time'));
 }
 
-function addWeekday(time, dayIndex, t) {
-  return `${t(`shortWeekday.${getJapanDay(dayIndex).weekday}`)} ${time}`;
+/** A weekday identifies only one of the next six days, so a later day is given by its date. */
+function formatDay(dayIndex, nowMs, t) {
+  const { weekday, startMs } = getJapanDay(dayIndex);
+  return dayIndex - getJapanDayIndex(nowMs) < DAYS_PER_WEEK
+    ? t(`shortWeekday.${weekday}`)
+    : toJapanTime(startMs).format(t('format.shortDate'));
 }
