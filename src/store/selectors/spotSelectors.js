@@ -12,6 +12,7 @@ import { selectFavourite, selectFavourites } from '../slices/favouritesSlice';
 import { selectFilters } from '../slices/filtersSlice';
 import { selectRadiusKm } from '../slices/settingsSlice';
 import { selectTilesByKey } from '../slices/tilesSlice';
+import { createBoundedSelector } from './createBoundedSelector';
 import { selectOrigin } from './originSelectors';
 
 const selectSpotsById = createSelector([selectTilesByKey], tilesByKey =>
@@ -34,7 +35,7 @@ const selectAttributeMatches = createSelector(
     entries.filter(({ spot }) => matchesAttributeFilters(spot, filters)),
 );
 
-const selectOpenNowMatches = createSelector(
+const selectOpenNowMatches = createBoundedSelector(
   [selectAttributeMatches, selectFilters, selectNowMs],
   (entries, filters, nowMs) =>
     entries.filter(({ spot }) => matchesOpenNowFilter(spot, filters, nowMs)),
@@ -46,7 +47,7 @@ export const selectFilteredEntries = state =>
     ? selectOpenNowMatches(state)
     : selectAttributeMatches(state);
 
-export const selectNearest = createSelector(
+export const selectNearest = createBoundedSelector(
   [selectAllEntries, selectFilters, selectRadiusKm, selectNowMs],
   (entries, filters, radiusKm, nowMs) =>
     findNearestSpot(entries, { filters, radiusKm, nowMs }),

@@ -15,21 +15,23 @@ import {
   selectTilesByKey,
   TILE_LIST_REQUEST_KEY,
 } from '../slices/tilesSlice';
+import { createBoundedSelector } from './createBoundedSelector';
 import { selectOrigin } from './originSelectors';
 import { selectNearest } from './spotSelectors';
 
 const selectOriginTileKey = createSelector([selectOrigin], getTileKey);
 
-const selectRadiusTileKeys = createSelector(
+const selectRadiusTileKeys = createBoundedSelector(
   [selectOriginTileKey, selectRadiusKm],
   getTileKeysAround,
 );
 
-const selectWidestTileKeys = createSelector([selectOriginTileKey], tileKey =>
-  getTileKeysAround(tileKey, RADIUS.WIDEST_KM),
+const selectWidestTileKeys = createBoundedSelector(
+  [selectOriginTileKey],
+  tileKey => getTileKeysAround(tileKey, RADIUS.WIDEST_KM),
 );
 
-const selectFallbackTileKeys = createSelector(
+const selectFallbackTileKeys = createBoundedSelector(
   [selectOriginTileKey, selectWidestTileKeys, selectTileList],
   (originTileKey, widestTileKeys, tileList) => {
     const usefulKeys = new Set([

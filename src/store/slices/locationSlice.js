@@ -38,7 +38,8 @@ export const locationSlice = createSlice({
     positionReceived(state, { payload: position }) {
       state.isLocating = false;
       state.hasLastAttemptFailed = false;
-      state.position = position;
+      // The permission can be revoked while a fix is in progress.
+      state.position = isGranted(state.permission) ? position : null;
     },
   },
   extraReducers: builder =>

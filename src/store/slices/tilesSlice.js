@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { localDataCleared } from '../actions';
+import { appBackgrounded, connectivityChanged } from './deviceSlice';
 import { batchDownloaded } from './downloadSlice';
 
 /** The request key of the tile list. The request key of a tile is its tile key. */
@@ -10,11 +11,18 @@ const initialState = {
   byKey: {},
   /** @type {{tileKeys: string[], fetchedAt: string} | null} Every tile that has a spot. */
   tileList: null,
-  /** The latest request in flight, by request key. */
+  /** The id of the latest request, by request key. */
   requestIds: {},
+  /** True for each request key whose latest request is in flight and was not interrupted. */
+  inFlight: {},
   /** True for each request key whose last request failed. */
   failures: {},
 };
+
+/** A request that was in flight during such an action usually times out, so no later load waits for it. */
+const isInterruption = action =>
+  appBackgrounded.match(action) ||
+  (connectivityChanged.match(action) && !action.payload);
 
 export const tilesSlice = createSlice({
   name: 'tiles',
@@ -39,12 +47,13 @@ export const tilesSlice = createSlice({
     requestStarted(state, { payload: { requestKeys, requestId } }) {
       for (const requestKey of requestKeys) {
         state.requestIds[requestKey] = requestId;
+        state.inFlight[requestKey] = true;
       }
     },
     requestEnded(state, { payload: { requestKeys, requestId, hasFailed } }) {
       for (const requestKey of requestKeys) {
         if (state.requestIds[requestKey] === requestId) {
-          delete state.requestIds[requestKey];
+          state.inFlight[requestKey] = false;
           state.failures[requestKey] = hasFailed;
         }
       }
@@ -58,7 +67,10 @@ export const tilesSlice = createSlice({
           state.byKey[tile.tileKey] &&= tile;
         }
       })
-      .addCase(localDataCleared, () => initialState),
+      .addCase(localDataCleared, () => initialState)
+      .addMatcher(isInterruption, state => {
+        state.inFlight = {};
+      }),
   selectors: {
     selectTilesByKey: state => state.byKey,
     selectTileList: state => state.tileList,

@@ -9,6 +9,10 @@ import { selectProtectedTileKeys } from '../selectors/tileSelectors';
 
 async function listEvictableTileKeys(storage, getState) {
   const storedKeys = await listStoredTileKeys(storage);
+  // Without its record, a download cannot be distinguished from the cache.
+  if (getState().persistence.unreadableEntryNames.includes('downloads')) {
+    return [];
+  }
   const protectedKeys = selectProtectedTileKeys(getState());
   return storedKeys.filter(tileKey => !protectedKeys.has(tileKey));
 }
@@ -26,9 +30,11 @@ export const evictOldTiles =
       .sort(compareFetchTimes)
       .slice(-TILE_CACHE.TILE_COUNT_AFTER_EVICTION);
     const keptKeys = new Set(newestTiles.map(tile => tile.tileKey));
+    // A download can start, and protect more tiles, while the cache is being read.
+    const currentEvictableKeys = await listEvictableTileKeys(storage, getState);
     await removeTiles(
       storage,
-      evictableKeys.filter(tileKey => !keptKeys.has(tileKey)),
+      currentEvictableKeys.filter(tileKey => !keptKeys.has(tileKey)),
     );
   };
 

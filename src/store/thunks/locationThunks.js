@@ -1,5 +1,6 @@
 import { LOCATION } from '../../config/constants';
 import { isExpired } from '../../domain/expiry';
+import { selectIsActive } from '../selectors/appSelectors';
 import { searchedAreaCleared } from '../slices/areaSlice';
 import {
   locatingFailed,
@@ -16,6 +17,7 @@ export const refreshPosition =
   () =>
   async (dispatch, getState, { location, clock }) => {
     if (
+      !selectIsActive(getState()) ||
       !selectIsLocationGranted(getState()) ||
       getState().location.isLocating
     ) {

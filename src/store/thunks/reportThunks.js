@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { scheduleRetry } from '../../domain/reportRetry';
 import { getTileKey } from '../../domain/tiles';
-import { selectCanSendReports } from '../selectors/appSelectors';
+import { selectIsActive } from '../selectors/appSelectors';
 import { selectIsDisconnected } from '../slices/deviceSlice';
 import {
   reportAccepted,
@@ -21,6 +21,7 @@ const TOAST_BY_OUTCOME = {
   duplicate: 'alreadyReported',
   rejected: 'reportRejected',
   queued: 'reportQueued',
+  dropped: 'reportDropped',
 };
 
 /** Stores a new report, makes its first attempt when there is a connection, and shows the outcome. */
@@ -47,37 +48,43 @@ export const submitReport =
     dispatch(reportLocked(report.id));
     dispatch(reportQueued(report));
     const isStored = await dispatch(saveUserDataEntry('pendingReports'));
-    const outcome = selectIsDisconnected(getState())
-      ? 'queued'
-      : await dispatch(attemptReport(report));
+    const canSend =
+      selectIsActive(getState()) && !selectIsDisconnected(getState());
+    const outcome = canSend ? await dispatch(attemptReport(report)) : 'queued';
     dispatch(reportUnlocked(report.id));
-    dispatch(
-      toastShown(
-        outcome === 'queued' && !isStored
-          ? 'reportNotStored'
-          : TOAST_BY_OUTCOME[outcome],
-      ),
-    );
+    if (outcome === 'queued' && !isStored) {
+      dispatch(toastShown('reportNotStored'));
+    } else if (outcome !== 'cleared') {
+      dispatch(toastShown(TOAST_BY_OUTCOME[outcome]));
+    }
   };
 
 export const sendQueuedReport = report => async dispatch => {
   dispatch(reportLocked(report.id));
   const outcome = await dispatch(attemptReport(report));
   dispatch(reportUnlocked(report.id));
-  if (outcome === 'dropped') {
-    dispatch(toastShown('reportDropped'));
+  // The user was told that the report would be sent, so only a different result has a toast.
+  if (['duplicate', 'rejected', 'dropped'].includes(outcome)) {
+    dispatch(toastShown(TOAST_BY_OUTCOME[outcome]));
   }
 };
 
-/** Resolves to 'accepted', 'duplicate', 'rejected', 'queued' or 'dropped'. */
+/** Resolves to a key of TOAST_BY_OUTCOME, or to 'cleared' if local data was cleared meanwhile. */
 const attemptReport =
   report =>
-  async (dispatch, _getState, { api, clock }) => {
+  async (dispatch, getState, { api, clock }) => {
+    const isCleared = () =>
+      !getState().reports.pending.some(({ id }) => id === report.id);
     let outcome;
     try {
       outcome = await api.postReport(report);
     } catch (error) {
-      return dispatch(recordFailedAttempt(report, error));
+      return isCleared()
+        ? 'cleared'
+        : dispatch(recordFailedAttempt(report, error));
+    }
+    if (isCleared()) {
+      return 'cleared';
     }
     dispatch(reportDequeued(report.id));
     if (outcome === 'accepted') {
@@ -93,8 +100,8 @@ const attemptReport =
 const recordFailedAttempt =
   (report, error) =>
   (dispatch, getState, { clock }) => {
-    // Losing the connection or leaving the app interrupts a request, and does not use an attempt.
-    if (!selectCanSendReports(getState())) {
+    // A request that lost its connection does not use an attempt.
+    if (selectIsDisconnected(getState())) {
       return 'queued';
     }
     const rescheduledReport = scheduleRetry(
@@ -102,10 +109,14 @@ const recordFailedAttempt =
       error.message,
       clock.getNowMs(),
     );
-    dispatch(
-      rescheduledReport
-        ? reportRescheduled(rescheduledReport)
-        : reportDequeued(report.id),
-    );
-    return rescheduledReport ? 'queued' : 'dropped';
+    if (rescheduledReport) {
+      dispatch(reportRescheduled(rescheduledReport));
+      return 'queued';
+    }
+    // A toast in the background is not visible, so the last attempt is repeated on resume.
+    if (!selectIsActive(getState())) {
+      return 'queued';
+    }
+    dispatch(reportDequeued(report.id));
+    return 'dropped';
   };

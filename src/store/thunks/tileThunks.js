@@ -1,27 +1,18 @@
-import { nanoid } from '@reduxjs/toolkit';
 import { API } from '../../config/constants';
-import {
-  getKnownEmptyTiles,
-  keepNewestTiles,
-  needsFetch,
-} from '../../domain/tiles';
+import { getKnownEmptyTiles, keepNewestTiles } from '../../domain/tiles';
 import {
   readTileList,
   readTiles,
   writeTileList,
   writeTiles,
 } from '../persistence/tileStorage';
-import { selectIsActive } from '../selectors/appSelectors';
 import {
   selectFavouriteTileKeys,
   selectNeedsTileList,
   selectRequiredTileKeys,
 } from '../selectors/tileSelectors';
-import { selectIsDisconnected } from '../slices/deviceSlice';
 import { selectDownloads } from '../slices/downloadSlice';
 import {
-  requestEnded,
-  requestStarted,
   selectTileList,
   selectTilesByKey,
   TILE_LIST_REQUEST_KEY,
@@ -31,6 +22,7 @@ import {
   tilesRestored,
 } from '../slices/tilesSlice';
 import { evictOldTiles } from './evictionThunks';
+import { needsRequest, trackRequest } from './requestThunks';
 
 /** @typedef {{isForced?: boolean}} LoadOptions `isForced` requests even what is fresh, or offline. */
 
@@ -93,7 +85,11 @@ const loadTileList =
   ({ isForced = false } = {}) =>
   async (dispatch, getState, { storage, clock }) => {
     if (!selectTileList(getState())) {
-      dispatch(tileListRestored(await readTileList(storage)));
+      const storedList = await readTileList(storage);
+      // A download has its own copy of the list.
+      dispatch(
+        tileListRestored(storedList ?? selectDownloads(getState()).completed),
+      );
     }
     if (
       isForced ||
@@ -114,12 +110,17 @@ const loadTileList =
 
 export const fetchTileList =
   () =>
-  async (dispatch, _getState, { api, storage, clock }) => {
+  async (dispatch, getState, { api, storage, clock }) => {
     const tileList = {
       tileKeys: await api.getTileKeys(),
       fetchedAt: new Date(clock.getNowMs()).toISOString(),
     };
+    // A tile that left the list may never be requested again, so its spots are removed here.
+    const nonEmptyKeys = Object.values(selectTilesByKey(getState()))
+      .filter(tile => tile.spots.length > 0)
+      .map(tile => tile.tileKey);
     dispatch(tileListFetched(tileList));
+    dispatch(tilesFetched(getKnownEmptyTiles(nonEmptyKeys, tileList)));
     writeTileList(storage, tileList).catch(ignoreCacheWriteError);
     return tileList;
   };
@@ -133,11 +134,16 @@ export async function requestTiles({ api, clock }, tileKeys) {
 
 const fetchTiles =
   (tileKeys, requestId) => async (dispatch, getState, services) => {
+    const previousTiles = selectTilesByKey(getState());
     const receivedTiles = await requestTiles(services, tileKeys);
-    // A later request for a tile supersedes this one, whichever response arrives first.
-    const tiles = receivedTiles.filter(
-      ({ tileKey }) => getState().tiles.requestIds[tileKey] === requestId,
-    );
+    const { byKey, requestIds } = getState().tiles;
+    const tiles = receivedTiles.filter(({ tileKey }) => {
+      const isCleared = !requestIds[tileKey];
+      const hasLaterResponse =
+        requestIds[tileKey] !== requestId &&
+        byKey[tileKey] !== previousTiles[tileKey];
+      return !isCleared && !hasLaterResponse;
+    });
     dispatch(tilesFetched(tiles));
     writeTiles(services.storage, tiles)
       .then(() => dispatch(evictOldTiles()))
@@ -152,35 +158,10 @@ const restoreTiles =
     );
     if (missingKeys.length > 0) {
       const storedTiles = await readTiles(storage, missingKeys);
-      const emptyTiles = getKnownEmptyTiles(
-        missingKeys,
-        selectDownloads(getState()).completed,
+      const { completed, unfinished } = selectDownloads(getState());
+      const emptyTiles = [completed, unfinished].flatMap(download =>
+        getKnownEmptyTiles(missingKeys, download),
       );
       dispatch(tilesRestored(keepNewestTiles([...emptyTiles, ...storedTiles])));
     }
-  };
-
-function needsRequest({ tiles }, requestKey, cacheEntry, nowMs) {
-  return (
-    !tiles.requestIds[requestKey] &&
-    (tiles.failures[requestKey] || needsFetch(cacheEntry, nowMs))
-  );
-}
-
-/** Runs `sendRequest(requestId)` and records its progress and result under `requestKeys`. */
-const trackRequest =
-  (requestKeys, isForced, sendRequest) => async (dispatch, getState) => {
-    if (!selectIsActive(getState()) && !isForced) {
-      return;
-    }
-    const requestId = nanoid();
-    dispatch(requestStarted({ requestKeys, requestId }));
-    const isOffline = selectIsDisconnected(getState()) && !isForced;
-    const hasFailed =
-      isOffline ||
-      (await sendRequest(requestId).then(
-        () => false,
-        () => true,
-      ));
-    dispatch(requestEnded({ requestKeys, requestId, hasFailed }));
   };

@@ -72,11 +72,12 @@ export const clearLocalData =
       await storage.removeItems(
         storageKeys.filter(storageKey => storageKey !== STORAGE_KEYS.SETTINGS),
       );
+      dispatch(localDataCleared());
+      dispatch(refreshPosition());
+      // A response that arrived during the removal has stored its tiles.
+      await dispatch(evictUnprotectedTiles());
+      dispatch(toastShown('dataCleared'));
     } catch {
       dispatch(toastShown('clearFailed'));
-      return;
     }
-    dispatch(localDataCleared());
-    dispatch(toastShown('dataCleared'));
-    dispatch(refreshPosition());
   };

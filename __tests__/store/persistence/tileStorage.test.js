@@ -1,0 +1,58 @@
+import sampleSpots from '../../../dev/data/sampleSpots.json';
+import {
+  downloadRequested,
+  selectDownloads,
+} from '../../../src/store/slices/downloadSlice';
+import { SHIBUYA } from '../../support/fixtures';
+import { createTestDevice } from '../../support/testDevice';
+import { startStore } from '../../support/testStore';
+
+const OKUTAMA = { lat: 35.81, lng: 139.0 };
+
+/** Ten spots in the place of each sample, so that the densest tile is ten times as dense. */
+const spots = sampleSpots.flatMap(spot =>
+  Array.from({ length: 10 }, (_item, index) => ({
+    ...spot,
+    id: `${spot.id}-${index}`,
+  })),
+);
+
+describe('with 25,000 spots saved', () => {
+  test('stored JSON is under 32 MB, and each entry under 1 MB', async () => {
+    const device = createTestDevice({ spots });
+    const app = await startStore(device);
+    await app.dispatch(downloadRequested());
+    const byteCounts = [...device.services.storage.entries.values()].map(text =>
+      Buffer.byteLength(text),
+    );
+
+    expect(app.select(selectDownloads).completed.spotCount).toBe(
+      spots.filter(spot => spot.status !== 'hidden').length,
+    );
+    expect(spots).toHaveLength(25_000);
+    expect(byteCounts.reduce((sum, byteCount) => sum + byteCount)).toBeLessThan(
+      32e6,
+    );
+    expect(Math.max(...byteCounts)).toBeLessThan(1e6);
+  });
+
+  test.each([
+    ['a city', SHIBUYA],
+    ['the country', OKUTAMA],
+  ])(
+    'launch in %s reads the same entries as with nothing saved',
+    async (_name, position) => {
+      const device = createTestDevice({ spots, position });
+      const getItems = jest.spyOn(device.services.storage, 'getItems');
+      const getReadKeys = () => getItems.mock.calls.flat(2).sort();
+      const firstApp = await startStore(device);
+      const expectedKeys = getReadKeys();
+      await firstApp.dispatch(downloadRequested());
+      getItems.mockClear();
+      const app = await firstApp.restartApp();
+
+      expect(app.getCardSpotId()).not.toBeNull();
+      expect(getReadKeys()).toEqual(expectedKeys);
+    },
+  );
+});
