@@ -1,6 +1,6 @@
 import { ConsoleLogger, Logger } from '@nestjs/common';
+import { OperatorError, reportFatalError } from './common/operator-error.js';
 import { parseConfig } from './config/environment.js';
-import { OperatorError, reportFatalError } from './config/operator-error.js';
 import { createApp } from './create-app.js';
 import { DatabaseService } from './database/database.service.js';
 import { assertMigrationsApplied } from './database/migration-status.js';

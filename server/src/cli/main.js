@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { reportFatalError } from '../config/operator-error.js';
+import { reportFatalError } from '../common/operator-error.js';
 import { addDatabaseCommands } from './database.commands.js';
 import { addPlacesCommands } from './places.commands.js';
 import { addReportsCommands } from './reports.commands.js';

@@ -1,6 +1,6 @@
 import { InvalidArgumentError } from 'commander';
-import { OperatorError } from '../config/operator-error.js';
-import { parseTimeInterval } from '../reports/japan-time.js';
+import { parseTimeInterval } from '../common/japan-time.js';
+import { OperatorError } from '../common/operator-error.js';
 import { ReviewModule } from '../reports/review.module.js';
 import { ReviewService } from '../reports/review.service.js';
 import {

@@ -1,5 +1,5 @@
-import { formatJapanTime } from '../reports/japan-time.js';
-import { escapeTerminalText } from './terminal-text.js';
+import { formatJapanTime } from '../common/japan-time.js';
+import { escapeTerminalText } from '../common/terminal-text.js';
 
 // Enough to recognize one install across spots, but not to send reports as that install.
 const INSTALL_PREFIX_LENGTH = 8;

@@ -1,5 +1,6 @@
 import { InvalidArgumentError } from 'commander';
-import { OperatorError } from '../config/operator-error.js';
+import { OperatorError } from '../common/operator-error.js';
+import { escapeTerminalText } from '../common/terminal-text.js';
 import { ExportService } from '../import/export.service.js';
 import { ImportModule } from '../import/import.module.js';
 import { ImportService } from '../import/import.service.js';
@@ -8,7 +9,6 @@ import {
   MAX_INPUT_MEGABYTES,
 } from '../import/read-source-files.js';
 import { runWithService } from './run-with-service.js';
-import { escapeTerminalText } from './terminal-text.js';
 
 const MAX_SOURCE_NAME_LENGTH = 100;
 
@@ -84,7 +84,8 @@ export function addSpotsCommands(program) {
     .argument('[ids...]', 'spot ids')
     .option('--source <name>', 'the source to remove', parseSourceName)
     .action((ids, { source }) => {
-      if (Boolean(source) === ids.length > 0) {
+      const hasIds = ids.length > 0;
+      if (hasIds === Boolean(source)) {
         throw new OperatorError('Pass either spot ids or --source.');
       }
       return runImportCommand(service =>

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { OperatorError } from './operator-error.js';
+import { OperatorError } from '../common/operator-error.js';
 
 const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
   error: 'must be a comma-separated list of IP addresses or CIDR ranges',

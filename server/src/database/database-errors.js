@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { OperatorError } from '../config/operator-error.js';
+import { OperatorError } from '../common/operator-error.js';
 
 const FIX_BY_SQL_STATE = {
   25006: 'Point DATABASE_URL at a server that accepts writes.',

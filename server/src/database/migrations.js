@@ -1,6 +1,6 @@
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
-import { OperatorError } from '../config/operator-error.js';
+import { OperatorError } from '../common/operator-error.js';
 import { translateDatabaseError } from './database-errors.js';
 import { MIGRATIONS_DIRECTORY } from './migration-status.js';
 

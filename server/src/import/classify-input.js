@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { groupBy } from '../places/group-by.js';
+import { groupBy } from '../common/group-by.js';
 import { createCsvRecord } from './csv/csv-record.js';
 import { assertNoErrors } from './import-error.js';
 import { REASONS } from './import-summary.js';
@@ -7,7 +7,7 @@ import { SOURCE_KINDS } from './source-record.js';
 import { quoteValue } from './text.js';
 
 /**
- * Separates the CSV rows that have a spot's id from the source's records, and drops repetitions.
+ * Separates the CSV rows that have a spot's id from the source's records, and removes duplicates.
  *
  * @param {Set<string>} knownSpotIds The ids of present and former spots.
  * @throws {import('./import-error.js').ImportError} If two CSV rows for one store disagree.
@@ -18,9 +18,9 @@ export function classifyInput(
   { sourceName, summary },
 ) {
   const errors = [];
-  const dropRepetitions = (items, getKey, isCsv) =>
-    [...groupBy(items, getKey)].map(([key, [first, ...repetitions]]) => {
-      for (const item of repetitions) {
+  const removeDuplicates = (items, getKey, isCsv) =>
+    [...groupBy(items, getKey)].map(([key, [first, ...duplicates]]) => {
+      for (const item of duplicates) {
         summary.addOutcome('skipped', REASONS.repeated);
         if (
           isCsv(item) &&
@@ -39,12 +39,12 @@ export function classifyInput(
     .filter(row => !hasSpotId(row))
     .map(row => createCsvRecord(row, sourceName));
   const input = {
-    spotRows: dropRepetitions(
+    spotRows: removeDuplicates(
       csvRows.filter(hasSpotId),
       row => row.values.id,
       () => true,
     ),
-    records: dropRepetitions(
+    records: removeDuplicates(
       csvRecords.concat(records),
       record => record.key,
       record => record.kind === SOURCE_KINDS.csv,

@@ -1,11 +1,4 @@
-import { formatJapanTime } from '../reports/japan-time.js';
-
 const formatDate = date => date.toISOString().slice(0, 10);
-
-/** Returns the date in Japan as YYYY-MM-DD. */
-export function getJapanDate(date) {
-  return formatJapanTime(date).slice(0, 10);
-}
 
 export function addDays(isoDate, dayCount) {
   const date = new Date(isoDate);

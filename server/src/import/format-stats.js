@@ -1,6 +1,6 @@
-import { escapeTerminalText } from '../cli/terminal-text.js';
-import { groupBy } from '../places/group-by.js';
-import { PREFECTURE_NAMES } from '../places/prefectures.js';
+import { groupBy } from '../common/group-by.js';
+import { PREFECTURE_NAMES } from '../common/prefectures.js';
+import { escapeTerminalText } from '../common/terminal-text.js';
 
 const DIMENSIONS = ['status', 'evidence', 'category', 'source', 'prefecture'];
 

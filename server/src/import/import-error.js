@@ -1,5 +1,5 @@
-import { escapeTerminalText } from '../cli/terminal-text.js';
-import { OperatorError } from '../config/operator-error.js';
+import { OperatorError } from '../common/operator-error.js';
+import { escapeTerminalText } from '../common/terminal-text.js';
 
 const MAX_MESSAGE_COUNT = 20;
 

@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { getJapanDate } from '../common/japan-time.js';
 import { classifyInput } from './classify-input.js';
 import { findCorrections } from './csv/find-corrections.js';
-import { getJapanDate } from './dates.js';
 import { refreshRecords } from './derivation/refresh-records.js';
 import { assertNoErrors, ImportError } from './import-error.js';
 import { ImportSummary } from './import-summary.js';

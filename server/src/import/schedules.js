@@ -45,11 +45,11 @@ export function getRecordSchedule(record, { today, summary }) {
     summary.warnings.push(formatHoursWarning(record.origin, hoursText));
   }
   // Many chains have ended late-night service since their stores were mapped.
-  const isOutdated =
+  const isStale =
     kind === SOURCE_KINDS.openStreetMap &&
     isOpenPastMidnight(schedule) &&
     (record.hoursCheckDate ?? '') < addDays(today, -MAX_CHECK_AGE_DAYS);
-  return isOutdated ? { ...UNKNOWN_SCHEDULE, hoursNote: hoursText } : schedule;
+  return isStale ? { ...UNKNOWN_SCHEDULE, hoursNote: hoursText } : schedule;
 }
 
 function parseSchedule({ kind, ...texts }) {

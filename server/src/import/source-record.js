@@ -1,13 +1,10 @@
+import { roundCoordinate } from '../common/geometry.js';
+
 /** In order of precedence. */
 export const SOURCE_KINDS = {
   csv: 'csv',
   allThePlaces: 'all_the_places',
   openStreetMap: 'open_street_map',
-};
-
-export const JAPAN_BOUNDS = {
-  lat: { min: 20, max: 46 },
-  lng: { min: 122, max: 154 },
 };
 
 export const MAX_NAME_LENGTH = 200;
@@ -60,14 +57,11 @@ export class SourceRecord {
         }
       }
     }
-    this.lat = roundCoordinate(this.lat);
-    this.lng = roundCoordinate(this.lng);
+    this.lat = roundCoordinate(this.lat, COORDINATE_DECIMAL_COUNT);
+    this.lng = roundCoordinate(this.lng, COORDINATE_DECIMAL_COUNT);
     this.key ??= createPositionKey(this);
   }
 }
-
-const roundCoordinate = degrees =>
-  Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT));
 
 /** The key of a record that has no id in its source. */
 export function createPositionKey({ name, lat, lng }) {

@@ -4,10 +4,10 @@ import { countOutcomes } from './count-outcomes.js';
 import { AddressResolver } from './derivation/address-resolver.js';
 import { deriveStores } from './derivation/derive-stores.js';
 import {
-  planPatches,
   planRecordChanges,
   planSpotChanges,
 } from './derivation/plan-changes.js';
+import { planPatches } from './derivation/plan-patches.js';
 import { REASONS } from './import-summary.js';
 import { SourceRecordsRepository } from './source-records.repository.js';
 import { SpotTableRepository } from './spot-table.repository.js';

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import pg from 'pg';
-import { groupBy } from '../places/group-by.js';
+import { groupBy } from '../common/group-by.js';
 import { SPOT_COLUMNS } from '../spots/spots.repository.js';
 
 const getColumnName = fieldName =>

@@ -1,5 +1,3 @@
-import { PREFECTURE_NAMES } from '../places/prefectures.js';
-
 const INVISIBLE_CHARACTERS =
   /(?![\n\t])[\p{Control}\p{Bidi_Control}\u200b\ufeff]/gu;
 const DASH_BETWEEN_DIGITS = /(?<=\d)[\p{Dash}ー](?=\d)/gu;
@@ -25,21 +23,6 @@ export function createMatchKey(text) {
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[\s\p{Punctuation}]/gu, '');
-}
-
-/** Returns the 7 digits of a postal code, or undefined. */
-export function parsePostalCode(text) {
-  return /^〒? ?(\d{3})[- ]?(\d{4})$/
-    .exec(normalizeLine(text))
-    ?.slice(1)
-    .join('');
-}
-
-/** Returns 東京都 for `東京都` and `東京`, or undefined. */
-export function parsePrefecture(text) {
-  return PREFECTURE_NAMES.find(
-    name => name === text || name.slice(0, -1) === text,
-  );
 }
 
 /** Quotes a file's value for a message. */

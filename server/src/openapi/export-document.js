@@ -4,7 +4,7 @@ import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { AppModule } from '../app.module.js';
-import { OperatorError, reportFatalError } from '../config/operator-error.js';
+import { OperatorError, reportFatalError } from '../common/operator-error.js';
 
 const DOCUMENT_URL = new URL('../../openapi.json', import.meta.url);
 

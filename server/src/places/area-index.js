@@ -1,6 +1,6 @@
+import { groupBy } from '../common/group-by.js';
+import { PREFECTURE_NAMES } from '../common/prefectures.js';
 import { listMunicipalityNames, listPrefectureNames } from './area-names.js';
-import { groupBy } from './group-by.js';
-import { PREFECTURE_NAMES } from './prefectures.js';
 import { createSearchKey } from './search-key.js';
 
 /**

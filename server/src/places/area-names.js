@@ -1,4 +1,4 @@
-import { PREFECTURE_NAMES_EN } from './prefectures.js';
+import { PREFECTURE_NAMES_EN } from '../common/prefectures.js';
 
 const PREFECTURE_SUFFIXES_EN = { 都: 'to', 府: 'fu', 県: 'ken' };
 const MUNICIPALITY_SUFFIXES_EN = {
@@ -20,7 +20,7 @@ export function listPrefectureNames(prefecture) {
 
 /** With and without its suffix, its county and, for a ward, its city. */
 export function listMunicipalityNames({ name, nameEn, county }) {
-  const ownName = name.replace(/^.+市(?=.+区$)/, '');
+  const ownName = removeCityName(name);
   const [ownNameEn] = nameEn.split(',');
   const [stemEn] = ownNameEn.split('-');
   return [
@@ -39,3 +39,6 @@ export function listMunicipalityNames({ name, nameEn, county }) {
 
 /** 札幌市中央区 gives 札幌市. Any other name, those of Tokyo's wards included, is unchanged. */
 export const removeWardName = name => name.replace(/(?<=市).+区$/, '');
+
+/** 札幌市中央区 gives 中央区. */
+export const removeCityName = name => name.replace(/^.+市(?=.+区$)/, '');

@@ -39,20 +39,3 @@ export const readBundledAirports = () => readTable('airports');
 
 /** A row with an empty `name` holds the postal codes of a municipality that name no town. */
 export const readBundledTowns = () => readTable('towns');
-
-/**
- * A postal code that covers several towns has one entry for each.
- *
- * @returns {Promise<{postalCode: string, prefecture: string, municipality: string, town: string}[]>}
- */
-export async function readBundledPostalCodes() {
-  const towns = await readBundledTowns();
-  return towns.flatMap(({ postalCodes, prefecture, municipality, name }) =>
-    postalCodes.map(postalCode => ({
-      postalCode,
-      prefecture,
-      municipality,
-      town: name,
-    })),
-  );
-}

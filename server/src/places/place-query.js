@@ -8,8 +8,6 @@ export const ALL_AREAS = [''];
 const MAX_AREA_NAME_COUNT = 3;
 const MIN_AREA_NAME_LENGTH = 2;
 
-// Digits directly after a town name are a lot number, even in this form.
-const POSTAL_CODE = /(?<=^|[〒\s,、])(\d{3})[\s\p{Pd}−ー]*(\d{4})(?![\d-])/u;
 const WORD_SEPARATOR = /[\s,、。〒/()]+/;
 const FILLER_WORD =
   /^(japan|日本国?|near|the|\w+-gun|\d[\d\p{Pd}−ー]*(ch[oō]me|f)?|ch[oō]me[\d\p{Pd}]*)$/iu;
@@ -24,11 +22,6 @@ const SUFFIX_WORD = /^(prefecture|city|ward|town|village|ken|shi|ku)$/i;
 // The key of 自由が丘 has no particle, so it does not start with the half-typed 自由が.
 const TRAILING_PARTICLE = /(?<=\p{sc=Han})[ヶけがつの]$/u;
 const LATIN_WORD = /^[\p{sc=Latin}\p{P}\d]+$/u;
-
-/** Returns the 7 digits of a postal code anywhere in `text`, or undefined. */
-export function findPostalCode(text) {
-  return POSTAL_CODE.exec(text.normalize('NFKC'))?.slice(1).join('');
-}
 
 /** The key of `text` and, for kana or non-Hepburn romaji such as "sinzyuku", that of its Hepburn spelling. */
 export function listQueryKeys(text) {
@@ -59,7 +52,7 @@ export function splitWords(text) {
   return words;
 }
 
-function takeLastArea({ areas, words }, areaIndex) {
+function parseTrailingArea({ areas, words }, areaIndex) {
   return {
     areas: areaIndex.narrowAreas(areas, words.at(-1)),
     words: words.slice(0, -1),
@@ -67,7 +60,7 @@ function takeLastArea({ areas, words }, areaIndex) {
 }
 
 /** Japanese has no spaces, so the area name is the longest one that starts the first word. */
-function takeFirstArea(
+function parseLeadingArea(
   { areas, words: [firstWord, ...otherWords] },
   areaIndex,
 ) {
@@ -89,16 +82,16 @@ function takeFirstArea(
   return { areas: [], words: [] };
 }
 
-function takeAreasRepeatedly(words, takeArea, areaIndex) {
+function parseAreasRepeatedly(words, parseArea, areaIndex) {
   const interpretations = [];
-  let current = takeArea({ areas: ALL_AREAS, words }, areaIndex);
+  let current = parseArea({ areas: ALL_AREAS, words }, areaIndex);
   while (
     current.areas.length > 0 &&
     current.words.length > 0 &&
     interpretations.length < MAX_AREA_NAME_COUNT
   ) {
     interpretations.push(current);
-    current = takeArea(current, areaIndex);
+    current = parseArea(current, areaIndex);
   }
   return interpretations;
 }
@@ -110,11 +103,11 @@ function takeAreasRepeatedly(words, takeArea, areaIndex) {
  * @returns {{areas: string[], words: string[]}[][]}
  */
 export function listAreaInterpretations(words, areaIndex) {
-  const takeFunctions = LATIN_WORD.test(words.at(-1))
-    ? [takeLastArea, takeFirstArea]
-    : [takeFirstArea, takeLastArea];
-  return takeFunctions.map(takeArea =>
-    takeAreasRepeatedly(words, takeArea, areaIndex),
+  const areaParsers = LATIN_WORD.test(words.at(-1))
+    ? [parseTrailingArea, parseLeadingArea]
+    : [parseLeadingArea, parseTrailingArea];
+  return areaParsers.map(parseArea =>
+    parseAreasRepeatedly(words, parseArea, areaIndex),
   );
 }
 

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { formatPostalCode } from '../common/postal-code.js';
 import { DatabaseService } from '../database/database.service.js';
 import { MAX_PLACE_COUNT } from './places.schema.js';
 
@@ -74,7 +75,7 @@ export class PlacesRepository {
                is_approximate OR place_type = 'municipality' AS "isApproximate"
              FROM postal_codes JOIN places ON id = place_id
              WHERE postal_code = $1 ORDER BY "isApproximate", id LIMIT ${MAX_PLACE_COUNT}`,
-      values: [postalCode, `${postalCode.slice(0, 3)}-${postalCode.slice(3)} `],
+      values: [postalCode, `${formatPostalCode(postalCode)} `],
     });
     return rows;
   }

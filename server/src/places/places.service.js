@@ -1,8 +1,8 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { findPostalCode } from '../common/postal-code.js';
 import { AreaIndex } from './area-index.js';
 import {
   ALL_AREAS,
-  findPostalCode,
   listAreaInterpretations,
   listLeadingKeys,
   listQueryKeys,

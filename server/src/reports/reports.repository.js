@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { groupBy } from '../common/group-by.js';
 import { DatabaseService } from '../database/database.service.js';
-import { groupBy } from '../places/group-by.js';
 import { COUNTING_REASONS } from './report-rules.js';
 
 @Injectable()

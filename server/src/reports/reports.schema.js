@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { parseTimeInterval } from './japan-time.js';
+import { parseTimeInterval } from '../common/japan-time.js';
+import { SPOT_ID_PATTERN } from '../spots/spots.schema.js';
 import { COUNTING_REASONS } from './report-rules.js';
 
 const MAX_COMMENT_LENGTH = 200;
@@ -27,7 +28,7 @@ export const reportRequestSchema = z
       id: uuidSchema.describe(
         'Chosen by the client. A resend with the same id stores nothing new.',
       ),
-      spotId: z.string('must be the id of a spot').regex(/^[\w-]{1,64}$/),
+      spotId: z.string('must be the id of a spot').regex(SPOT_ID_PATTERN),
       reason: z.enum([...COUNTING_REASONS, 'hours_wrong']),
       comment: z
         .string('must be a string')

@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { groupBy } from '../common/group-by.js';
 import { DatabaseService } from '../database/database.service.js';
-import { groupBy } from '../places/group-by.js';
 
 /** @typedef {{reportIds?: string[], spotIds?: string[], start?: Date, end?: Date}} ReportFilter A report must match every given field. `end` is exclusive. */
 

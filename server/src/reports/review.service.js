@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { OperatorError } from '../config/operator-error.js';
+import { OperatorError } from '../common/operator-error.js';
 import { DatabaseService } from '../database/database.service.js';
 import { evaluateReports } from './report-rules.js';
 import { ReportsRepository } from './reports.repository.js';

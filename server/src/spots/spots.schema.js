@@ -1,11 +1,6 @@
 import { z } from 'zod';
 
-export const SPOT_CATEGORIES = [
-  'cafe',
-  'family_restaurant',
-  'fast_food',
-  'other',
-];
+export const SPOT_ID_PATTERN = /^[\w-]{1,64}$/;
 export const MAX_HOURS_ENTRY_COUNT = 14;
 const MAX_TILE_COUNT = 64;
 
@@ -41,7 +36,7 @@ const spotSchema = z
     id: z.string(),
     name: z.string(),
     nameEn: z.string().nullable(),
-    category: z.enum(SPOT_CATEGORIES),
+    category: z.enum(['cafe', 'family_restaurant', 'fast_food', 'other']),
     lat: z.number(),
     lng: z.number(),
     address: z.string(),

@@ -1,9 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
+import { groupBy } from '../common/group-by.js';
 import { compressJson } from '../http/compressed-json.js';
 import { SpotsRepository } from './spots.repository.js';
 
 const RESPONSE_CACHE_BYTES = 48 * 1024 * 1024;
+
+const omitTileKey = ({ tileKey, ...spot }) => spot;
 
 @Injectable()
 @Dependencies(SpotsRepository)
@@ -41,15 +44,13 @@ export class SpotsService {
   }
 
   async #loadTiles(tileKeys) {
-    const tilesByKey = new Map(
-      tileKeys.map(tileKey => [tileKey, { tileKey, spots: [] }]),
+    const spotsByTileKey = groupBy(
+      await this.spotsRepository.findVisibleSpots(tileKeys),
+      spot => spot.tileKey,
     );
-    for (const {
+    return tileKeys.map(tileKey => ({
       tileKey,
-      ...spot
-    } of await this.spotsRepository.findVisibleSpots(tileKeys)) {
-      tilesByKey.get(tileKey).spots.push(spot);
-    }
-    return [...tilesByKey.values()];
+      spots: (spotsByTileKey.get(tileKey) ?? []).map(omitTileKey),
+    }));
   }
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import fc from 'fast-check';
-import { OperatorError } from '../../src/config/operator-error.js';
+import { OperatorError } from '../../src/common/operator-error.js';
 import {
   runWithSpotsLocked,
   TILE_PATH,

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { addDays, getJapanDate } from '../../src/import/dates.js';
+import { getJapanDate } from '../../src/common/japan-time.js';
+import { addDays } from '../../src/import/dates.js';
 import { setUpImporter } from './support/test-importer.js';
 
 const importer = setUpImporter();

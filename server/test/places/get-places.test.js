@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { getDistanceKm } from '../../src/places/geometry.js';
+import { getDistanceKm } from '../../src/common/geometry.js';
 import { runCli } from '../support/processes.js';
 import { startTestApp } from '../support/test-app.js';
 

@@ -1,5 +1,5 @@
-import { roundCoordinate } from '../../../server/src/places/geometry.js';
-import { PREFECTURE_NAMES } from '../../../server/src/places/prefectures.js';
+import { roundCoordinate } from '../../../server/src/common/geometry.js';
+import { PREFECTURE_NAMES } from '../../../server/src/common/prefectures.js';
 import { readOverrides, requirePackage } from './files.js';
 
 /** Joins the names in overrides/airports.csv to the coordinates from OurAirports. */
@@ -18,7 +18,7 @@ export function readAirports() {
         lng: roundCoordinate(Number(airport.longitude_deg)),
         isMajor: airport.type === 'large_airport',
         aliases: [iataCode, ...(aliases?.split('|') ?? [])],
-        possiblePrefectures: [PREFECTURE_NAMES[prefectureCode - 1]],
+        candidatePrefectures: [PREFECTURE_NAMES[prefectureCode - 1]],
       };
     },
   );

@@ -3,7 +3,7 @@ import { feature } from 'topojson-client';
 import {
   getDistanceKm,
   roundCoordinate,
-} from '../../../server/src/places/geometry.js';
+} from '../../../server/src/common/geometry.js';
 import { requirePackage } from './files.js';
 
 const JAPAN_ISO_NUMERIC_CODE = '392';
@@ -11,7 +11,9 @@ const BRANCH_DISTANCE_RATIO = 2;
 
 const getOuterRings = multiPolygon =>
   multiPolygon.geometry.coordinates.map(([outerRing]) =>
-    outerRing.map(position => position.map(roundCoordinate)),
+    outerRing.map(position =>
+      position.map(degrees => roundCoordinate(degrees)),
+    ),
   );
 
 /** The rings run through the sea, so a position on the coast or a small island is inside. */

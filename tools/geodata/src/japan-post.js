@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { groupBy } from '../../../server/src/places/group-by.js';
-import { PREFECTURE_NAMES } from '../../../server/src/places/prefectures.js';
+import { groupBy } from '../../../server/src/common/group-by.js';
+import { PREFECTURE_NAMES } from '../../../server/src/common/prefectures.js';
 import { romanizeName } from '../../../server/src/places/romanize.js';
 import { createTownKey } from '../../../server/src/places/search-key.js';
 import { requirePackage } from './files.js';

@@ -1,4 +1,4 @@
-import { groupBy } from '../../../server/src/places/group-by.js';
+import { groupBy } from '../../../server/src/common/group-by.js';
 import { readAirports } from './airports.js';
 import { buildBaseMap, buildJapanOutline } from './base-map.js';
 import { writeGazetteerTable, writeJson } from './files.js';
@@ -7,7 +7,10 @@ import { assignMunicipalities } from './municipality-assignment.js';
 import { locateMunicipalities } from './municipality-points.js';
 import { collectStations, readRailLines } from './railways.js';
 import { readSettlements } from './settlements.js';
-import { applyPrefectureOverrides, nameStations } from './station-overrides.js';
+import {
+  applyPrefectureOverrides,
+  assignStationNames,
+} from './station-overrides.js';
 import { locateTowns } from './town-points.js';
 import { createWordDictionary } from './word-dictionary.js';
 
@@ -29,7 +32,7 @@ const namedPoints = assignMunicipalities(
   municipalities,
 );
 const pointsByType = groupBy(namedPoints, point => point.placeType);
-const stations = nameStations(
+const stations = assignStationNames(
   pointsByType.get('station'),
   await createWordDictionary(municipalities),
 );

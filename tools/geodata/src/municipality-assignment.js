@@ -1,12 +1,12 @@
-import { createNearestFinder } from '../../../server/src/places/geometry.js';
-import { groupBy } from '../../../server/src/places/group-by.js';
+import { createNearestFinder } from '../../../server/src/common/geometry.js';
+import { groupBy } from '../../../server/src/common/group-by.js';
 import { createSearchKey } from '../../../server/src/places/search-key.js';
 
 const NEARBY_MUNICIPALITY_COUNT = 4;
 // A name that few municipalities have still identifies one whose centre is not among the nearest.
 const RARE_NAME_MUNICIPALITY_COUNT = 14;
 const MAX_RARE_NAME_COUNT = 12;
-const MAX_CENTRE_DISTANCE_KM = 45;
+const MAX_CENTER_DISTANCE_KM = 45;
 
 /** Removes the affixes that neighbouring towns and stations add to one name: 西新宿 and 新宿三丁目 give 新宿. */
 export function getNameStem(key) {
@@ -51,7 +51,7 @@ export function assignMunicipalities(namedPoints, allMunicipalities) {
     entry => entry.key,
   );
   const createPrefectureFilter = point => candidate =>
-    point.possiblePrefectures.includes(candidate.prefecture);
+    point.candidatePrefectures.includes(candidate.prefecture);
 
   function findByKey(point, key) {
     const entries = entriesByKey.get(key) ?? [];
@@ -60,7 +60,7 @@ export function assignMunicipalities(namedPoints, allMunicipalities) {
         entries.length > MAX_RARE_NAME_COUNT
           ? NEARBY_MUNICIPALITY_COUNT
           : RARE_NAME_MUNICIPALITY_COUNT,
-      maxDistanceKm: MAX_CENTRE_DISTANCE_KM,
+      maxDistanceKm: MAX_CENTER_DISTANCE_KM,
     })
       .filter(createPrefectureFilter(point))
       .find(candidate =>
@@ -78,7 +78,7 @@ export function assignMunicipalities(namedPoints, allMunicipalities) {
     };
   });
   const findAssignedPoints = createNearestFinder([
-    ...municipalities.map(centre => ({ ...centre, municipality: centre.name })),
+    ...municipalities.map(center => ({ ...center, municipality: center.name })),
     ...points.filter(point => point.municipality),
   ]);
   return points.map(point => {

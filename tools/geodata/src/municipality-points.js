@@ -2,14 +2,14 @@ import {
   createNearestFinder,
   getDistanceKm,
   roundCoordinate,
-} from '../../../server/src/places/geometry.js';
-import { groupBy } from '../../../server/src/places/group-by.js';
+} from '../../../server/src/common/geometry.js';
+import { groupBy } from '../../../server/src/common/group-by.js';
 import { createSearchKey } from '../../../server/src/places/search-key.js';
 import { parsePoint, readOverrides, requirePackage } from './files.js';
 
-const SAME_CENTRE_DISTANCE_KM = 2.5;
+const SAME_CENTER_DISTANCE_KM = 2.5;
 // A point this much nearer to another municipality only shares the name.
-const MAX_CENTRE_DISTANCE_RATIO = 2;
+const MAX_CENTER_DISTANCE_RATIO = 2;
 
 function readKnownPoints() {
   const rows = [
@@ -48,13 +48,13 @@ function listCitiesWithWards(municipalities) {
 }
 
 /** Some known points are the centroid of a mountainous area. A station or settlement with the municipality's name marks where its people live. */
-function chooseCentre(knownPoint, sameNamePoints, findKnownPoints) {
+function selectCenter(knownPoint, sameNamePoints, findKnownPoints) {
   if (!knownPoint) {
     return sameNamePoints[0];
   }
   if (
     sameNamePoints.some(
-      point => getDistanceKm(point, knownPoint) < SAME_CENTRE_DISTANCE_KM,
+      point => getDistanceKm(point, knownPoint) < SAME_CENTER_DISTANCE_KM,
     )
   ) {
     return knownPoint;
@@ -63,7 +63,7 @@ function chooseCentre(knownPoint, sameNamePoints, findKnownPoints) {
     const [nearest] = findKnownPoints(point, { maxCount: 1 });
     return (
       getDistanceKm(point, knownPoint) <=
-      MAX_CENTRE_DISTANCE_RATIO * getDistanceKm(point, nearest)
+      MAX_CENTER_DISTANCE_RATIO * getDistanceKm(point, nearest)
     );
   };
   return sameNamePoints.find(isInMunicipality) ?? knownPoint;
@@ -85,21 +85,21 @@ export function locateMunicipalities(municipalities, namedPoints) {
         name.slice(0, -1),
       ]
         .flatMap(text => namedPointsByKey.get(createSearchKey(text)) ?? [])
-        .filter(point => point.possiblePrefectures.includes(prefecture));
-      const centre = chooseCentre(
+        .filter(point => point.candidatePrefectures.includes(prefecture));
+      const center = selectCenter(
         knownPoints.get(createSearchKey(prefecture + name)),
         sameNamePoints,
         findKnownPoints,
       );
-      if (!centre) {
+      if (!center) {
         throw new Error(
           `No source locates ${prefecture}${name}. Add it to municipality-points.csv.`,
         );
       }
       return {
         ...municipality,
-        lat: roundCoordinate(centre.lat),
-        lng: roundCoordinate(centre.lng),
+        lat: roundCoordinate(center.lat),
+        lng: roundCoordinate(center.lng),
       };
     },
   );

@@ -1,9 +1,9 @@
 import {
   getDistanceKm,
   roundCoordinate,
-} from '../../../server/src/places/geometry.js';
-import { groupBy } from '../../../server/src/places/group-by.js';
-import { PREFECTURE_NAMES } from '../../../server/src/places/prefectures.js';
+} from '../../../server/src/common/geometry.js';
+import { groupBy } from '../../../server/src/common/group-by.js';
+import { PREFECTURE_NAMES } from '../../../server/src/common/prefectures.js';
 import { createSearchKey } from '../../../server/src/places/search-key.js';
 import { parsePoint, readOverrides, requirePackage } from './files.js';
 
@@ -53,7 +53,7 @@ export function readRailLines() {
 }
 
 /** The source lists each section of a long line, and each route of a tramway, as a line. */
-const getLineFamily = lineName =>
+const getLineGroupKey = lineName =>
   /系統|^広電/.test(lineName) ? 'tramway' : lineName.split(/[(（]/)[0];
 
 /** Groups the stops that have one name and are one station. */
@@ -78,7 +78,7 @@ function clusterStops(sameNameStops) {
   return clusters;
 }
 
-/** Merges the stops of one station. `possiblePrefectures` are those that all of its lines serve. */
+/** Merges the stops of one station. `candidatePrefectures` are those that all of its lines serve. */
 export function collectStations(railLines) {
   const stops = railLines.flatMap(line =>
     line.stops.map(stop => ({ ...stop, line })),
@@ -88,8 +88,9 @@ export function collectStations(railLines) {
     lat: cluster[0].lat,
     lng: cluster[0].lng,
     aliases: cluster.flatMap(stop => stop.aliases),
-    lineCount: new Set(cluster.map(stop => getLineFamily(stop.line.name))).size,
-    possiblePrefectures: PREFECTURE_NAMES.filter(prefecture =>
+    lineCount: new Set(cluster.map(stop => getLineGroupKey(stop.line.name)))
+      .size,
+    candidatePrefectures: PREFECTURE_NAMES.filter(prefecture =>
       cluster.every(stop => stop.line.prefectures.includes(prefecture)),
     ),
   }));
@@ -98,7 +99,7 @@ export function collectStations(railLines) {
     ...parsePoint(row),
     aliases: [],
     lineCount: 1,
-    possiblePrefectures: [row.prefecture],
+    candidatePrefectures: [row.prefecture],
   }));
   return [...stations, ...addedStations];
 }

@@ -1,7 +1,7 @@
 import {
   PREFECTURE_NAMES,
   PREFECTURE_NAMES_EN,
-} from '../../../server/src/places/prefectures.js';
+} from '../../../server/src/common/prefectures.js';
 import { createSearchKey } from '../../../server/src/places/search-key.js';
 import { parsePoint, requirePackage } from './files.js';
 
@@ -22,7 +22,7 @@ export function readSettlements() {
       return {
         name: city.name,
         ...parsePoint(city),
-        possiblePrefectures: PREFECTURE_NAMES.filter(
+        candidatePrefectures: PREFECTURE_NAMES.filter(
           prefecture =>
             createSearchKey(PREFECTURE_NAMES_EN[prefecture]) === regionKey,
         ),

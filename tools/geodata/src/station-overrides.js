@@ -29,8 +29,8 @@ export function applyPrefectureOverrides(stations) {
   return applyOverrides(
     stations,
     'border-stations',
-    (station, row) => station.possiblePrefectures.includes(row.prefecture),
-    (_station, row) => ({ possiblePrefectures: [row.prefecture] }),
+    (station, row) => station.candidatePrefectures.includes(row.prefecture),
+    (_station, row) => ({ candidatePrefectures: [row.prefecture] }),
   );
 }
 
@@ -44,7 +44,7 @@ function removeRedundantAliases(station) {
 }
 
 /** Gives each station its current name, its English name and its aliases. */
-export function nameStations(stations, dictionary) {
+export function assignStationNames(stations, dictionary) {
   const renamedStations = applyOverrides(
     stations,
     'renamed-stations',
@@ -72,9 +72,13 @@ export function nameStations(stations, dictionary) {
       aliases: [...station.aliases, ...(row.aliases?.split('|') ?? [])],
     }),
   );
-  const unreadableStations = namedStations.filter(station => !station.nameEn);
-  if (unreadableStations.length > 0) {
-    const names = unreadableStations.map(station => station.name).join(', ');
+  const stationsWithoutReading = namedStations.filter(
+    station => !station.nameEn,
+  );
+  if (stationsWithoutReading.length > 0) {
+    const names = stationsWithoutReading
+      .map(station => station.name)
+      .join(', ');
     throw new Error(
       `No source gives the reading of ${names}. Add each to station-names.csv.`,
     );

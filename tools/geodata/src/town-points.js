@@ -1,5 +1,5 @@
-import { getMedianPoint } from '../../../server/src/places/geometry.js';
-import { groupBy } from '../../../server/src/places/group-by.js';
+import { getMedianPoint } from '../../../server/src/common/geometry.js';
+import { groupBy } from '../../../server/src/common/group-by.js';
 import { createSearchKey } from '../../../server/src/places/search-key.js';
 import { getNameStem } from './municipality-assignment.js';
 
@@ -17,7 +17,7 @@ function findSameNamePoints(town, namedPoints) {
   ]);
 }
 
-function findNeighbourPoints(town, namedPoints, locatedTowns) {
+function findNeighborPoints(town, namedPoints, locatedTowns) {
   return findNonEmpty([
     // 日本橋室町 and 湯布院町川上 start with the name of their district or former municipality.
     namedPoints.filter(
@@ -47,7 +47,7 @@ function locateMunicipalityTowns(municipality, namedPoints) {
     const points =
       town.isApproximate &&
       town.name &&
-      findNeighbourPoints(town, namedPoints, locatedTowns);
+      findNeighborPoints(town, namedPoints, locatedTowns);
     return points ? { ...town, ...getMedianPoint(points) } : town;
   });
 }

@@ -2,8 +2,9 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import kuromoji from 'kuromoji';
 import { isKana } from 'wanakana';
-import { getDistanceKm } from '../../../server/src/places/geometry.js';
-import { groupBy } from '../../../server/src/places/group-by.js';
+import { getDistanceKm } from '../../../server/src/common/geometry.js';
+import { groupBy } from '../../../server/src/common/group-by.js';
+import { removeCityName } from '../../../server/src/places/area-names.js';
 import { romanizeName } from '../../../server/src/places/romanize.js';
 import { readOverrides, requirePackage } from './files.js';
 
@@ -25,7 +26,7 @@ function listTownWords({ name, nameEn }) {
 function listPlaceWords(municipality) {
   return [
     {
-      name: municipality.name.replace(/^.+市(?=.+区$)/, '').slice(0, -1),
+      name: removeCityName(municipality.name).slice(0, -1),
       nameEn: municipality.nameEn.split('-')[0],
     },
     ...municipality.towns.flatMap(listTownWords),

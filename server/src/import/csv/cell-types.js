@@ -1,15 +1,9 @@
+import { JAPAN_BOUNDS } from '../../common/geometry.js';
+import { parsePostalCode } from '../../common/postal-code.js';
+import { parsePrefecture } from '../../common/prefectures.js';
 import { parseDate } from '../dates.js';
-import {
-  JAPAN_BOUNDS,
-  MAX_NAME_LENGTH,
-  MAX_TEXT_LENGTH,
-} from '../source-record.js';
-import {
-  createMatchKey,
-  normalizeLine,
-  parsePostalCode,
-  parsePrefecture,
-} from '../text.js';
+import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '../source-record.js';
+import { createMatchKey, normalizeLine } from '../text.js';
 
 /**
  * @typedef {object} CellType

@@ -1,9 +1,9 @@
+import { SPOT_ID_PATTERN } from '../../spots/spots.schema.js';
 import { ImportError } from '../import-error.js';
 import { SOURCE_KINDS, SourceRecord } from '../source-record.js';
 import { normalizeLine, quoteValue } from '../text.js';
 import { REQUIRED_FIELD_NAMES } from './parse-csv-rows.js';
 
-const SPOT_ID = /^[\w-]{1,64}$/;
 const NULLABLE_FIELD_NAMES = [
   'nameEn',
   'postalCode',
@@ -33,7 +33,8 @@ export function createCsvRecord({ origin, values }, sourceName) {
     kind: SOURCE_KINDS.csv,
     sourceName,
     key: values.id && normalizeLine(values.id),
-    spotId: isExported && SPOT_ID.test(values.id ?? '') ? values.id : null,
+    spotId:
+      isExported && SPOT_ID_PATTERN.test(values.id ?? '') ? values.id : null,
     name: normalizeLine(values.name),
     nameEn: values.nameEn && normalizeLine(values.nameEn),
     brand: values.chain,

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { formatPostalCode } from '../../common/postal-code.js';
 import { formatSchedule } from '../hours/format-schedule.js';
 import { escapeCell } from './formula-escape.js';
 
@@ -43,7 +44,7 @@ export function formatSpotsCsv(spots) {
     const values = {
       ...spot,
       ...formatScheduleCells(spot),
-      postalCode: spot.postalCode?.replace(/^\d{3}/, '$&-'),
+      postalCode: spot.postalCode && formatPostalCode(spot.postalCode),
     };
     return HEADERS.map(header => escapeCell(String(values[header] ?? '')));
   });

@@ -1,10 +1,10 @@
+import { createNearestFinder } from '../../common/geometry.js';
+import { PREFECTURE_NAMES } from '../../common/prefectures.js';
 import {
   readBundledMunicipalities,
-  readBundledPostalCodes,
   readBundledStations,
+  readBundledTowns,
 } from '../../places/bundled-gazetteer.js';
-import { createNearestFinder } from '../../places/geometry.js';
-import { PREFECTURE_NAMES } from '../../places/prefectures.js';
 
 const NEAR_STATION_KM = 1;
 const NAMED_MUNICIPALITY_KM = 40;
@@ -23,16 +23,18 @@ export class AddressResolver {
     return new AddressResolver({
       stations: await readBundledStations(),
       municipalities: await readBundledMunicipalities(),
-      postalCodes: await readBundledPostalCodes(),
+      towns: await readBundledTowns(),
     });
   }
 
-  constructor({ stations, municipalities, postalCodes }) {
+  constructor({ stations, municipalities, towns }) {
     this.#findStations = createNearestFinder(stations);
     this.#findMunicipalities = createNearestFinder(municipalities);
     this.#findPlaces = createNearestFinder([...stations, ...municipalities]);
     this.#prefecturesByPostalCode = new Map(
-      postalCodes.map(row => [row.postalCode, row.prefecture]),
+      towns.flatMap(({ postalCodes, prefecture }) =>
+        postalCodes.map(postalCode => [postalCode, prefecture]),
+      ),
     );
   }
 

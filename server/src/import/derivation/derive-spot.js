@@ -51,20 +51,20 @@ function findStoreChain(records) {
 export function deriveSpotFields(records, context) {
   const [best] = records;
   const chain = findStoreChain(records);
-  const usedRecords = new Set([best]);
-  const useRecord = predicate => {
+  const creditedRecords = new Set([best]);
+  const selectRecord = predicate => {
     const record = records.find(predicate) ?? best;
-    usedRecords.add(record);
+    creditedRecords.add(record);
     return record;
   };
-  const useField = fieldName =>
-    useRecord(record => record[fieldName] !== null)[fieldName];
+  const selectField = fieldName =>
+    selectRecord(record => record[fieldName] !== null)[fieldName];
 
   const { name, lat, lng } = best;
-  const { address } = useRecord(record => isUsableAddress(record.address));
-  const postalCode = useField('postalCode');
+  const { address } = selectRecord(record => isUsableAddress(record.address));
+  const postalCode = selectField('postalCode');
   // Undated hours beside the best record's date would appear as verified.
-  const hoursRecord = useRecord(
+  const hoursRecord = selectRecord(
     record =>
       record.hoursText && (record.lastVerifiedAt || !best.lastVerifiedAt),
   );
@@ -74,9 +74,9 @@ export function deriveSpotFields(records, context) {
     nameEn:
       (best.kind === SOURCE_KINDS.csv ? best.nameEn : null) ??
       chain?.nameEn ??
-      useField('nameEn'),
+      selectField('nameEn'),
     category:
-      best.category ?? chain?.category ?? useField('category') ?? 'other',
+      best.category ?? chain?.category ?? selectField('category') ?? 'other',
     lat,
     lng,
     ...context.addressResolver.resolveAddress({
@@ -88,18 +88,20 @@ export function deriveSpotFields(records, context) {
     }),
     postalCode,
     isInsideGate:
-      best.isInsideGate ?? hasGateKeyword(useRecord(hasGateKeyword)),
-    outletEvidence: useField('hasOutlet') ? 'store' : 'chain',
-    outletNote: useField('outletNote'),
-    pcFriendly: useField('pcFriendly') ?? true,
-    hasWifi: useField('hasWifi') ?? chain?.hasWifi ?? null,
+      best.isInsideGate ?? hasGateKeyword(selectRecord(hasGateKeyword)),
+    outletEvidence: selectField('hasOutlet') ? 'store' : 'chain',
+    outletNote: selectField('outletNote'),
+    pcFriendly: selectField('pcFriendly') ?? true,
+    hasWifi: selectField('hasWifi') ?? chain?.hasWifi ?? null,
     ...getRecordSchedule(hoursRecord, context),
     lastVerifiedAt: best.lastVerifiedAt ?? hoursRecord.lastVerifiedAt,
   };
   return {
     ...fields,
     ...best.exportedFields,
-    sourceName: formatCredit(records.filter(record => usedRecords.has(record))),
+    sourceName: formatCredit(
+      records.filter(record => creditedRecords.has(record)),
+    ),
   };
 }
 

@@ -1,5 +1,5 @@
-import { createNearestFinder } from '../../places/geometry.js';
-import { groupBy } from '../../places/group-by.js';
+import { createNearestFinder } from '../../common/geometry.js';
+import { groupBy } from '../../common/group-by.js';
 import { findChain } from '../find-chain.js';
 import { comparePrecedence, SOURCE_KINDS } from '../source-record.js';
 import { createMatchKey } from '../text.js';

@@ -1,4 +1,4 @@
-import { createNearestFinder, getDistanceKm } from '../../places/geometry.js';
+import { createNearestFinder, getDistanceKm } from '../../common/geometry.js';
 
 /**
  * Pairs each point with at most one target, and each target with at most one point, closest

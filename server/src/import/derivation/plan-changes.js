@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { REASONS } from '../import-summary.js';
-import { SOURCE_KINDS, SourceRecord } from '../source-record.js';
-import { canAssignDate, createRefreshPatch } from './spot-patch.js';
+import { SourceRecord } from '../source-record.js';
 
 const getRecordId = record => `${record.sourceName}\0${record.key}`;
 
@@ -61,69 +60,4 @@ export function planSpotChanges(
       .map(id => ({ id, reason: findRemovalReason(id) }))
       .filter(({ id, reason }) => reason && spotIds.has(id)),
   };
-}
-
-/**
- * Returns `{id, ...fields}` for each spot that a changed store or a correction updates.
- *
- * @param {object[]} spots The locked spots.
- */
-export function planPatches(
-  spots,
-  { changedStores, corrections, derivedFieldsById, summary },
-) {
-  const storesById = new Map(changedStores.map(store => [store.id, store]));
-  const correctionsById = new Map(
-    corrections.map(correction => [correction.id, correction]),
-  );
-  return spots.flatMap(spot => {
-    const store = storesById.get(spot.id);
-    const correction = correctionsById.get(spot.id);
-    const patch = {
-      ...(store &&
-        planRefresh(spot, store, derivedFieldsById.get(spot.id), summary)),
-      ...(correction && planCorrection(spot, correction, summary)),
-    };
-    return Object.keys(patch).length > 0 ? [{ id: spot.id, ...patch }] : [];
-  });
-}
-
-function planRefresh(spot, { fields, records }, previousFields, summary) {
-  const isCsv = records.some(
-    record =>
-      record.kind === SOURCE_KINDS.csv &&
-      record.lastVerifiedAt === fields.lastVerifiedAt,
-  );
-  const { patch, keptFieldNames } = createRefreshPatch(spot, {
-    previousFields,
-    fields,
-    isCsv,
-  });
-  if (keptFieldNames.length > 0) {
-    summary.warnings.push(
-      `${spot.id} (${spot.name}) keeps its corrected ${keptFieldNames.join(', ')}, although the source has a new value. spots:restore discards its corrections.`,
-    );
-  }
-  return patch;
-}
-
-function planCorrection(spot, { origin, fields }, summary) {
-  const patch = { ...fields };
-  if (
-    'lastVerifiedAt' in patch &&
-    !canAssignDate(spot, patch.lastVerifiedAt, true)
-  ) {
-    delete patch.lastVerifiedAt;
-    summary.warnings.push(
-      `${origin}: ignored lastVerifiedAt, which is not later than the spot's newest report. spots:verify resets the spot at once.`,
-    );
-  }
-  if (Object.keys(patch).length > 0) {
-    summary.corrections.push(
-      `${spot.id} (${spot.name}): ${Object.keys(patch).join(', ')}`,
-    );
-  } else {
-    summary.addOutcome('unchanged');
-  }
-  return patch;
 }

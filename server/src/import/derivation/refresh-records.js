@@ -1,4 +1,4 @@
-import { getDistanceKm } from '../../places/geometry.js';
+import { getDistanceKm } from '../../common/geometry.js';
 import { findChain } from '../find-chain.js';
 import { ImportError } from '../import-error.js';
 import { REASONS } from '../import-summary.js';

@@ -1,8 +1,8 @@
+import { JAPAN_BOUNDS } from '../../common/geometry.js';
 import { parseDate } from '../dates.js';
 import { ImportError } from '../import-error.js';
 import { REASONS } from '../import-summary.js';
 import {
-  JAPAN_BOUNDS,
   MAX_NAME_LENGTH,
   MAX_TEXT_LENGTH,
   SOURCE_KINDS,

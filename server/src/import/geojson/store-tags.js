@@ -1,10 +1,7 @@
+import { parsePostalCode } from '../../common/postal-code.js';
+import { parsePrefecture } from '../../common/prefectures.js';
 import { findChain } from '../find-chain.js';
-import {
-  createMatchKey,
-  normalizeLine,
-  parsePostalCode,
-  parsePrefecture,
-} from '../text.js';
+import { createMatchKey, normalizeLine } from '../text.js';
 import {
   isChargingPoint,
   isOtherChargingService,

@@ -40,7 +40,7 @@ export function buildSchedule(sourceText, parsedHours, closures = NO_CLOSURES) {
   if (!parsedHours) {
     return buildUnknownSchedule(sourceText, closures);
   }
-  const statedWeek = closeDays(parsedHours.week, closures.days);
+  const statedWeek = applyClosedDays(parsedHours.week, closures.days);
   const week = splitOvernightIntervals(statedWeek.slice(0, HOLIDAY + 1));
   const holidayAdjacentHours = [DAY_BEFORE_HOLIDAY, DAY_AFTER_HOLIDAY]
     .map(day => statedWeek[day])
@@ -51,7 +51,7 @@ export function buildSchedule(sourceText, parsedHours, closures = NO_CLOSURES) {
       containsAll(intervals, statedWeek[day] ?? []),
     ),
   );
-  if (!canOmitAdjacentHours || !fitsApiLimits(week)) {
+  if (!canOmitAdjacentHours || !isWithinApiLimits(week)) {
     return buildUnknownSchedule(sourceText, closures);
   }
 
@@ -77,7 +77,7 @@ export function buildSchedule(sourceText, parsedHours, closures = NO_CLOSURES) {
  * Closes `closedDays` and the weekdays that `week` omits. A closed weekday suppresses holiday
  * hours, so Monday to Friday stay unmentioned at a store that opens on holidays (土日祝 only).
  */
-function closeDays(week, closedDays) {
+function applyClosedDays(week, closedDays) {
   const opensOnHolidays =
     week[HOLIDAY]?.length > 0 && !closedDays.includes(HOLIDAY);
   return Array.from({ length: DAY_AFTER_HOLIDAY + 1 }, (_, day) => {
@@ -87,9 +87,9 @@ function closeDays(week, closedDays) {
     if (week[day]) {
       return mergeIntervals(week[day]);
     }
-    const staysUnmentioned =
+    const isUnspecified =
       !isWeekday(day) || (opensOnHolidays && MONDAY_TO_FRIDAY.includes(day));
-    return staysUnmentioned ? undefined : [];
+    return isUnspecified ? undefined : [];
   });
 }
 
@@ -97,7 +97,7 @@ function listIntervals(week) {
   return week.flatMap(intervals => intervals ?? []);
 }
 
-function fitsApiLimits(week) {
+function isWithinApiLimits(week) {
   const entryCount = listIntervals(week.slice(0, HOLIDAY)).length;
   return (
     entryCount > 0 &&

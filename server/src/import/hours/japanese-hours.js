@@ -13,7 +13,7 @@ import {
 import { resolveWeek } from './japanese/resolve-week.js';
 import { tokenizeText } from './japanese/tokens.js';
 import { isOsmSyntax, parseOsmHours } from './osm-hours.js';
-import { MAX_TEXT_LENGTH, cleanSourceText } from './source-text.js';
+import { MAX_PARSED_LENGTH, cleanSourceText } from './source-text.js';
 
 /** Each step maps tokens to tokens, and leaves those that it does not understand. */
 const REWRITE_STEPS = [
@@ -28,7 +28,7 @@ const REWRITE_STEPS = [
 export function parseJapaneseSchedule({ hoursText, closedDaysText }) {
   const sourceText = cleanSourceText(hoursText);
   const closures = parseClosedDays(cleanSourceText(closedDaysText));
-  if (closures.invalidatesHours || sourceText.length > MAX_TEXT_LENGTH) {
+  if (closures.invalidatesHours || sourceText.length > MAX_PARSED_LENGTH) {
     return buildUnknownSchedule(sourceText, closures);
   }
   const parseHours = isOsmSyntax(sourceText) ? parseOsmHours : parseFreeText;

@@ -8,12 +8,12 @@ import {
   listDayRange,
 } from './days.js';
 import { MINUTES_PER_DAY, containsAll, overlapsAny } from './intervals.js';
-import { MAX_TEXT_LENGTH, cleanSourceText } from './source-text.js';
+import { MAX_PARSED_LENGTH, cleanSourceText } from './source-text.js';
 import { parseInterval } from './times.js';
 
 const LOCATION = { address: { country_code: 'jp' } };
 /** Warnings with which `opening_hours` reports a guess, as for `4-3`. */
-const GUESS_WARNING_TYPES = [
+const AMBIGUITY_WARNING_TYPES = [
   'ambiguous_single_digit_hour',
   'ambiguous_word',
   'without_minutes',
@@ -77,13 +77,13 @@ export function parseOsmHours(text) {
 /** Returns the rules of `sourceText` in canonical spelling, or null if it is invalid or ambiguous. */
 function listCanonicalRules(sourceText) {
   const text = sourceText.normalize('NFKC').replace(/\s+/g, ' ');
-  if (text.length > MAX_TEXT_LENGTH || UNSUPPORTED_TEXT.test(text)) {
+  if (text.length > MAX_PARSED_LENGTH || UNSUPPORTED_TEXT.test(text)) {
     return null;
   }
   try {
     const value = new OpeningHours(text, LOCATION);
     const warnings = value.getStructuredWarnings();
-    if (warnings.some(({ type }) => GUESS_WARNING_TYPES.includes(type))) {
+    if (warnings.some(({ type }) => AMBIGUITY_WARNING_TYPES.includes(type))) {
       return null;
     }
     return value

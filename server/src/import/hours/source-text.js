@@ -1,5 +1,5 @@
 /** Longer text is not parsed. Real hours text stays under half of this. */
-export const MAX_TEXT_LENGTH = 1000;
+export const MAX_PARSED_LENGTH = 1000;
 
 /** Returns `text` trimmed, without the NUL characters and lone surrogates that PostgreSQL rejects. */
 export function cleanSourceText(text) {

@@ -2,15 +2,16 @@ import { readFile, stat } from 'node:fs/promises';
 import { gunzipSync } from 'node:zlib';
 import Papa from 'papaparse';
 import { z } from 'zod';
-import { OperatorError } from '../../config/operator-error.js';
+import { JAPAN_BOUNDS } from '../../common/geometry.js';
+import { OperatorError } from '../../common/operator-error.js';
 
 const MAX_FILE_MEBIBYTES = 200;
 const MAX_FILE_BYTES = MAX_FILE_MEBIBYTES * 1024 * 1024;
 const CSV_OPTIONS = { header: true, delimiter: ',', skipEmptyLines: 'greedy' };
 
-/** Japan's bounding box, which also rejects swapped coordinates. */
-export const latitudeSchema = z.coerce.number().min(20).max(46);
-export const longitudeSchema = z.coerce.number().min(122).max(154);
+const createRangeSchema = ({ min, max }) => z.coerce.number().min(min).max(max);
+export const latitudeSchema = createRangeSchema(JAPAN_BOUNDS.lat);
+export const longitudeSchema = createRangeSchema(JAPAN_BOUNDS.lng);
 
 async function readText(path) {
   try {

@@ -33,7 +33,7 @@ export function rankPlaces({ municipalities, stations, airports, towns }) {
       municipality,
     ]),
   );
-  const describePlaces = (placeType, places) =>
+  const annotatePlaces = (placeType, places) =>
     places.map(place => {
       const area = place.prefecture + (place.municipality ?? place.name);
       const parent = municipalitiesByArea.get(area);
@@ -47,10 +47,10 @@ export function rankPlaces({ municipalities, stations, airports, towns }) {
       };
     });
   return [
-    ...describePlaces('station', stations),
-    ...describePlaces('airport', airports),
-    ...describePlaces('municipality', municipalities),
-    ...describePlaces(
+    ...annotatePlaces('station', stations),
+    ...annotatePlaces('airport', airports),
+    ...annotatePlaces('municipality', municipalities),
+    ...annotatePlaces(
       'town',
       towns.filter(town => town.name !== ''),
     ),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { createNearestFinder, getDistanceKm } from '../geometry.js';
-import { groupBy } from '../group-by.js';
-import { PREFECTURE_NAMES } from '../prefectures.js';
+import { createNearestFinder, getDistanceKm } from '../../common/geometry.js';
+import { groupBy } from '../../common/group-by.js';
+import { PREFECTURE_NAMES } from '../../common/prefectures.js';
 import { romanizeName } from '../romanize.js';
 import { createSearchKey } from '../search-key.js';
 import {

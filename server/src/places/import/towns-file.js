@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { getMedianPoint } from '../../common/geometry.js';
+import { groupBy } from '../../common/group-by.js';
 import { removeWardName } from '../area-names.js';
-import { getMedianPoint } from '../geometry.js';
-import { groupBy } from '../group-by.js';
 import { createSearchKey, createTownKey } from '../search-key.js';
 import {
   latitudeSchema,

@@ -10,7 +10,7 @@ const CLOSURE_NOTICE = compilePattern('change closed (?! word? possibility)');
 const FREE_TEXT = compilePattern('^ (word | phrase | number | orderItem)+ $');
 
 /** True if the tokens of `clause` cannot change when the seats are open in a regular week. */
-export function isHarmlessRemark(clause) {
+export function isIgnorableRemark(clause) {
   const has = (...types) => hasType(clause, ...types);
   // モーニングは11時まで
   if (matchesPattern(clause, SERVING_DEADLINE)) {
@@ -29,7 +29,7 @@ export function isHarmlessRemark(clause) {
       matchesPattern(clause, POSSIBLE_CHANGE_ON_DAYS)
     );
   }
-  if (has('vagueDays')) {
+  if (has('ambiguousDays')) {
     return false;
   }
   // 年末年始を除く

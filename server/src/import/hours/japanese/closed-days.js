@@ -1,5 +1,5 @@
 import { HOLIDAY, isWeekday } from '../days.js';
-import { MAX_TEXT_LENGTH } from '../source-text.js';
+import { MAX_PARSED_LENGTH } from '../source-text.js';
 import { parseDayLabel } from './day-labels.js';
 import {
   compilePattern,
@@ -68,7 +68,7 @@ const WEEKLY_CLOSURE = compilePattern(
   `${ITEM_START} closed? days only? closed? (?= boundary | space | $)`,
 );
 const UNSUPPORTED = compilePattern(
-  'days | vagueDays | time | suspension | closes | change | date space? (dash | from | until)',
+  'days | ambiguousDays | time | suspension | closes | change | date space? (dash | from | until)',
 );
 // ビル休館日
 const OTHER_CLOSURE = compilePattern(
@@ -84,7 +84,7 @@ const PLAIN_CLOSED_DAYS = compilePattern(
  * long closure that the other fields cannot express.
  */
 export function parseClosedDays(text) {
-  if (text.length > MAX_TEXT_LENGTH) {
+  if (text.length > MAX_PARSED_LENGTH) {
     return { days: [], irregular: false, note: text, invalidatesHours: true };
   }
   const sourceTokens = tokenizeText(text.replace(NO_CLOSURE_TEXT, ''));

@@ -1,4 +1,4 @@
-import { isHarmlessRemark } from './classify-remark.js';
+import { isIgnorableRemark } from './classify-remark.js';
 import {
   compilePattern,
   createRewriteStep,
@@ -60,16 +60,16 @@ const removeEmptyBrackets = createRewriteStep([[EMPTY_BRACKETS, removeMatch]]);
 export function removeRemarks(tokens) {
   const lastRangeIndex = tokens.findLastIndex(({ type }) => type === 'range');
   const result = replaceMatches(tokens, CLAUSE, (clause, index) => {
-    // A clause before further times may be their heading, unless it is marked as an aside.
+    // A clause before further times may be their heading, unless it is parenthetical.
     const mayBeHeading =
       index < lastRangeIndex &&
       !hasType(clause, 'except') &&
-      !isAside(tokens, index, clause);
+      !isParenthetical(tokens, index, clause);
     // モーニングは11時まで、土日は12時まで
     const hasException =
       hasType(clause, 'time') &&
       matchesPattern(listNextTokens(tokens, index, clause), EXCEPTION);
-    return !mayBeHeading && !hasException && isHarmlessRemark(clause)
+    return !mayBeHeading && !hasException && isIgnorableRemark(clause)
       ? []
       : clause;
   });
@@ -84,7 +84,7 @@ function listNextTokens(tokens, index, clause) {
 }
 
 /** True for a clause after ※ or in a bracket after times, unless unlabelled times follow it. */
-function isAside(tokens, index, clause) {
+function isParenthetical(tokens, index, clause) {
   const previousType = tokens[index - 1]?.type;
   const nextTokens = listNextTokens(tokens, index, clause);
   if (hasType(nextTokens, 'range') && !hasType(nextTokens, 'days')) {

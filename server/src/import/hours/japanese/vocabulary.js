@@ -64,7 +64,7 @@ export const VOCABULARY = {
   during: 'の間',
   only: 'のみ|に限り|only',
   business: '営業(?:時間|日(?=に|・営業))?|(?:opening |business )?hours',
-  vagueDays: '週末|冬|曜|winter|\\b(?:mo|tu|we|th|fr|sa|su|ph)\\b',
+  ambiguousDays: '週末|冬|曜|winter|\\b(?:mo|tu|we|th|fr|sa|su|ph)\\b',
   // Words that select a part of the days before them: 土曜(隔週).
   subset: '隔週|第|午[前後]|月に?\\d回',
   // Words that may limit when or to whom the store is open.

@@ -3,11 +3,22 @@ import KDBush from 'kdbush';
 
 /** @typedef {{lat: number, lng: number}} Point */
 
+/** Japan's bounding box. Swapped coordinates are outside it. */
+export const JAPAN_BOUNDS = {
+  lat: { min: 20, max: 46 },
+  lng: { min: 122, max: 154 },
+};
+
 export const getDistanceKm = (from, to) =>
   distance(from.lng, from.lat, to.lng, to.lat);
 
-/** Rounds to 4 decimals, about 10 m. */
-export const roundCoordinate = degrees => Number(degrees.toFixed(4));
+// About 10 m.
+const GAZETTEER_DECIMAL_COUNT = 4;
+
+export const roundCoordinate = (
+  degrees,
+  decimalCount = GAZETTEER_DECIMAL_COUNT,
+) => Number(degrees.toFixed(decimalCount));
 
 function getMedian(numbers) {
   const sorted = numbers.toSorted((first, second) => first - second);
@@ -28,8 +39,8 @@ export function createNearestFinder(points) {
   const index = new KDBush(points.length);
   points.forEach(point => index.add(point.lng, point.lat));
   index.finish();
-  return (centre, { maxCount, maxDistanceKm, isMatch = () => true }) =>
-    around(index, centre.lng, centre.lat, maxCount, maxDistanceKm, pointIndex =>
+  return (center, { maxCount, maxDistanceKm, isMatch = () => true }) =>
+    around(index, center.lng, center.lat, maxCount, maxDistanceKm, pointIndex =>
       isMatch(points[pointIndex]),
     ).map(pointIndex => points[pointIndex]);
 }

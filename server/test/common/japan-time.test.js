@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import {
   formatJapanTime,
   parseTimeInterval,
-} from '../../src/reports/japan-time.js';
+} from '../../src/common/japan-time.js';
 
 describe('parseTimeInterval', () => {
   it.each([

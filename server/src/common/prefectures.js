@@ -51,3 +51,10 @@ export const PREFECTURE_NAMES_EN = {
 
 /** The 47 Japanese names. A prefecture's JIS code is its index plus 1. */
 export const PREFECTURE_NAMES = Object.keys(PREFECTURE_NAMES_EN);
+
+/** Returns 東京都 for `東京都` and `東京`, or undefined. */
+export function parsePrefecture(text) {
+  return PREFECTURE_NAMES.find(
+    name => name === text || name.slice(0, -1) === text,
+  );
+}

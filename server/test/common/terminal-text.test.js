@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { escapeTerminalText } from '../../src/cli/terminal-text.js';
+import { escapeTerminalText } from '../../src/common/terminal-text.js';
 
 describe('escapeTerminalText', () => {
   it.each([

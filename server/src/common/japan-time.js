@@ -21,6 +21,11 @@ export function formatJapanTime(date) {
   return japanTimeFormat.format(date);
 }
 
+/** Returns the date in Japan as YYYY-MM-DD. */
+export function getJapanDate(date) {
+  return formatJapanTime(date).slice(0, 10);
+}
+
 /**
  * Parses a date with an optional time, in Japan time unless it has an offset.
  *
