@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createSpot, parseJapanTime } from '../support/fixtures';
+import { clearRequests } from '../support/networkResponses';
 import { KYOTO, PLACES, SHIBUYA_POSTAL_CODE } from '../support/placeFixtures';
 import {
   launchApp,
@@ -75,7 +76,7 @@ test.each(['Place name', 'Postal code'])(
     const device = await launchOnNewDevice({ spots: [createSpot()] });
     await pressButton('Search by area');
     await pressControl('radio', mode);
-    device.network.requests.length = 0;
+    clearRequests(device);
     await typeText(mode, '12ab');
 
     expect(getAlert(/^A postal code is 7 digits/)).toBeOnTheScreen();

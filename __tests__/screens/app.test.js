@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createSpot, parseJapanTime } from '../support/fixtures';
+import { clearRequests } from '../support/networkResponses';
 import {
   advanceTime,
   launchApp,
@@ -64,7 +65,7 @@ describe('at closing time', () => {
 test('the background has no GPS fix, request or timer', async () => {
   const device = await launchOnNewDevice({ spots });
   await runAndAdvance(() => device.setForeground(false));
-  device.network.requests.length = 0;
+  clearRequests(device);
   device.services.location.getPosition.mockClear();
   await advanceTime(5 * 60_000);
 

@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createSpot, moveNorth, SHIBUYA } from '../support/fixtures';
+import {
+  getRequests,
+  SERVER_ERROR,
+  setResponse,
+} from '../support/networkResponses';
 import { KYOTO, PLACES } from '../support/placeFixtures';
 import {
   advanceTime,
@@ -37,9 +42,7 @@ async function openSearch(deviceOptions) {
 }
 
 const getSentQueries = () =>
-  device.network.requests
-    .filter(({ path }) => path === '/places')
-    .map(({ query }) => query.q);
+  getRequests(device, '/places').map(({ query }) => query.q);
 
 const submitField = label => typeText(label, '', { submitEditing: true });
 
@@ -107,10 +110,9 @@ describe('results', () => {
   });
 
   test('an outdated response that arrives last is discarded', async () => {
-    device.network.delayResponses(({ query }) =>
-      query.q === '府中' ? 2000 : 0,
-    );
+    setResponse(device, { delayMs: 2000 });
     await typeText('Place name', '府中');
+    setResponse(device);
     await pasteText('Place name', '京都');
     await advanceTime(2000);
 
@@ -152,7 +154,7 @@ describe('results', () => {
   test('results stay through an unstable connection', async () => {
     await typeText('Place name', '京都');
     await setConnection(device, false);
-    device.network.failResponses();
+    setResponse(device, { response: SERVER_ERROR });
     await setConnection(device, true);
     await advanceTime(500);
 
@@ -165,9 +167,9 @@ describe('results', () => {
   ])(
     'after a server error, %s repeats the search',
     async (_title, retrySearch) => {
-      const restoreServer = device.network.failResponses();
+      setResponse(device, { response: SERVER_ERROR });
       await typeText('Place name', '府中');
-      restoreServer();
+      setResponse(device);
       await retrySearch();
       await advanceTime(500);
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createSpot, parseJapanTime } from '../support/fixtures';
+import { setResponse } from '../support/networkResponses';
 import { PLACES } from '../support/placeFixtures';
 import {
   advanceTime,
@@ -122,7 +123,7 @@ describe('slow GPS', () => {
   test('a restart shows the stored card as "Locating…" before GPS or the server answers', async () => {
     const device = await launchOnNewDevice({ spots });
     suspendGps(device);
-    device.network.delayResponses(() => 5000);
+    setResponse(device, { delayMs: 5000 });
     jest.setSystemTime(parseJapanTime('2027-01-16T12:00'));
     await restartApp(device);
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import * as favouriteButtonModule from '../../src/components/spot/FavouriteButton';
 import { createDailyHours, createSpot } from '../support/fixtures';
+import { SERVER_ERROR, setResponse } from '../support/networkResponses';
 import {
   advanceTime,
   launchOnNewDevice,
@@ -62,7 +63,7 @@ describe('list', () => {
   });
 
   test('a failed refresh keeps the rows and shows the offline banner', async () => {
-    device.network.failResponses();
+    setResponse(device, { response: SERVER_ERROR });
     await pullToRefresh();
 
     expect(getAlert('Offline – data from 14 Jan')).toBeOnTheScreen();

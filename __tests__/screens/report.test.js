@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createSpot } from '../support/fixtures';
 import {
+  getRequests,
+  SERVER_ERROR,
+  setResponse,
+} from '../support/networkResponses';
+import {
   advanceTime,
   launchOnNewDevice,
   pressControl,
@@ -85,9 +90,7 @@ describe('validation', () => {
     await pasteText('Comment', 'tap\u0000ed over\u0007');
     await pressButton('Send report');
 
-    const request = device.network.requests.find(
-      ({ path }) => path === '/reports',
-    );
+    const [request] = getRequests(device, '/reports');
     expect(request.body.comment).toBe('taped over');
   });
 });
@@ -106,7 +109,7 @@ describe('sending', () => {
   });
 
   test('a double tap in one frame sends one report and shows only the thank-you', async () => {
-    device.network.delayResponses(() => 500);
+    setResponse(device, { delayMs: 500 });
     await pressControl('radio', 'No outlet');
     await pressTwiceInOneFrame('Send report');
     await advanceTime(500);
@@ -117,7 +120,7 @@ describe('sending', () => {
   });
 
   test('the button is busy until the server answers', async () => {
-    device.network.delayResponses(() => 2000);
+    setResponse(device, { delayMs: 2000 });
     await pressControl('radio', 'No outlet');
     await pressButton('Send report');
 
@@ -125,7 +128,7 @@ describe('sending', () => {
   });
 
   test('leaving while sending keeps the report, and goes back only once', async () => {
-    device.network.delayResponses(() => 2000);
+    setResponse(device, { delayMs: 2000 });
     await pressControl('radio', 'No outlet');
     await pasteText('Comment', 'Taped over');
     await pressButton('Send report');
@@ -138,7 +141,7 @@ describe('sending', () => {
   });
 
   test('a server error queues the report', async () => {
-    device.network.failResponses();
+    setResponse(device, { response: SERVER_ERROR });
     await pressControl('radio', 'No outlet');
     await pressButton('Send report');
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createSpot, moveNorth } from '../support/fixtures';
+import { SERVER_ERROR, setResponse } from '../support/networkResponses';
 import { KYOTO } from '../support/placeFixtures';
 import {
   advanceTime,
@@ -131,7 +132,7 @@ describe('Save all of Japan', () => {
   }
 
   test('shows progress, and then the spot count and date', async () => {
-    device.network.delayResponses(() => 500);
+    setResponse(device, { delayMs: 500 });
     await pressButton('Save');
     expect(
       screen.getByRole('progressbar', { name: 'Saving… 0%' }),
@@ -160,12 +161,12 @@ describe('Save all of Japan', () => {
   test('a failed update keeps the saved spots and offers a retry', async () => {
     await pressButton('Save');
     device.backend.spots.push(createSpot());
-    const restoreServer = device.network.failResponses();
+    setResponse(device, { response: SERVER_ERROR });
     await pressButton('Update');
     expect(getAlert(/^Saving stopped/)).toBeOnTheScreen();
     expect(screen.getByText(SAVED_TEXT)).toBeOnTheScreen();
 
-    restoreServer();
+    setResponse(device);
     await pressButton('Try again');
     expect(screen.getByText(/^4 spots · saved/)).toBeOnTheScreen();
   });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createDailyHours, createSpot } from '../support/fixtures';
+import { SERVER_ERROR, setResponse } from '../support/networkResponses';
 import {
   advanceTime,
   launchApp,
@@ -26,7 +27,7 @@ describe.each(['Map', 'Nearby'])('%s', tab => {
 
   test('shows a loading state until the first response', async () => {
     const device = createTestDevice({ spots: [nearSpot] });
-    device.network.delayResponses(() => 1000);
+    setResponse(device, { delayMs: 1000 });
     await launchOnTab(device);
     expect(
       screen.getByRole('progressbar', { name: 'Loading spots' }),
@@ -48,9 +49,9 @@ describe.each(['Map', 'Nearby'])('%s', tab => {
 
   test('after a server error with no cache, "Try again" loads the spots', async () => {
     const device = createTestDevice({ spots: [nearSpot] });
-    const restoreServer = device.network.failResponses();
+    setResponse(device, { response: SERVER_ERROR });
     await launchOnTab(device);
-    restoreServer();
+    setResponse(device);
     await pressButton('Try again');
 
     expect(screen.getByText('Komorebi')).toBeOnTheScreen();
@@ -59,7 +60,7 @@ describe.each(['Map', 'Nearby'])('%s', tab => {
   test('after a server error, shows stale spots under the offline banner', async () => {
     const device = createTestDevice({ spots: [nearSpot] });
     await launchOnTab(device);
-    device.network.failResponses();
+    setResponse(device, { response: SERVER_ERROR });
     await resumeApp(device, '2027-01-16T12:00');
 
     expect(getAlert('Offline – data from 14 Jan')).toBeOnTheScreen();

@@ -11,19 +11,6 @@ export function createTestNetwork(backend) {
     requests: [],
     respond: async request => backend.handleRequest(request),
     api: createApi({ baseURL: 'http://127.0.0.1', adapter: sendRequest }),
-    /** Delays each later response by `getDelayMs(request)`. */
-    delayResponses(getDelayMs) {
-      network.respond = async request => {
-        await new Promise(resolve => setTimeout(resolve, getDelayMs(request)));
-        return backend.handleRequest(request);
-      };
-    },
-    /** Answers with status 500 until the returned function is called. */
-    failResponses() {
-      const { respond } = network;
-      network.respond = async () => ({ status: 500, body: {} });
-      return () => Object.assign(network, { respond });
-    },
   };
 
   async function sendRequest(config) {

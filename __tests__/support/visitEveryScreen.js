@@ -1,5 +1,6 @@
 import { createI18n } from '../../src/i18n/i18n';
 import { createDailyHours, createSpot } from './fixtures';
+import { SERVER_ERROR, setResponse } from './networkResponses';
 import { PLACES } from './placeFixtures';
 import { launchOnNewDevice, pressControl } from './renderApp';
 import {
@@ -88,10 +89,10 @@ async function visitSettings({ device, t, inspectScreen }) {
   await openTab(t('tabs.Settings'));
   await pressButton(t('download.save'));
   inspectScreen('Settings');
-  device.network.failResponses();
+  setResponse(device, { response: SERVER_ERROR });
   await pressButton(t('download.update'));
   inspectScreen('Settings after a failed download');
-  device.network.delayResponses(() => 5000);
+  setResponse(device, { delayMs: 5000 });
   await pressButton(t('common.retry'));
   inspectScreen('Settings during a download');
   for (const titleKey of ['notice.title', 'sources.title']) {
