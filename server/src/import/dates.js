@@ -1,3 +1,7 @@
+/** These sort before and after every YYYY-MM-DD. */
+export const DISTANT_PAST = '0000';
+export const DISTANT_FUTURE = '9999';
+
 const formatDate = date => date.toISOString().slice(0, 10);
 
 export function addDays(isoDate, dayCount) {

@@ -64,7 +64,7 @@ function decodeText(path, bytes, encoding) {
     throw new ImportError(
       error instanceof RangeError
         ? `--encoding "${encoding}" is not an encoding name such as utf-8, shift_jis or utf-16le.`
-        : `${path} is not ${encoding} text. Name its encoding with --encoding, such as --encoding shift_jis for a CSV from Japanese Excel.`,
+        : `${path} is not ${encoding} text. Pass --encoding shift_jis for a CSV from Japanese Excel, or --encoding utf-16le for its Unicode text. Save a workbook (.xlsx) as CSV first.`,
     );
   }
 }

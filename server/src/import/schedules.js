@@ -21,8 +21,11 @@ const scheduleCache = new LRUCache({
   memoMethod: cacheKey => parseSchedule(JSON.parse(cacheKey)),
 });
 
-export function formatHoursWarning(origin, hoursText) {
-  return `${origin}: cannot parse the hours ${quoteValue(hoursText)}, so they are unknown.`;
+export function formatHoursWarning(origin, hoursText, { closedDays }) {
+  const closedDaysClause = closedDays.note
+    ? ` with the closed days ${quoteValue(closedDays.note)}`
+    : '';
+  return `${origin}: cannot parse the hours ${quoteValue(hoursText)}${closedDaysClause}, so they are unknown.`;
 }
 
 /** The schedule's `hoursNote` has the text that the parser kept, then the row's own note. */
@@ -42,7 +45,9 @@ export function getRecordSchedule(record, { today, summary }) {
     JSON.stringify({ kind, hoursText, closedDaysText, hoursNote }),
   );
   if (record.origin && hoursText && schedule.hours.length === 0) {
-    summary.warnings.push(formatHoursWarning(record.origin, hoursText));
+    summary.warnings.push(
+      formatHoursWarning(record.origin, hoursText, schedule),
+    );
   }
   // Many chains have ended late-night service since their stores were mapped.
   const isStale =

@@ -68,6 +68,12 @@ describe('a CSV as a spreadsheet saves it', () => {
       'another column order',
       joinRows([HEADERS.toReversed(), CELLS.toReversed()]),
     ],
+    [
+      'other Japanese headers',
+      joinRows([HEADERS, CELLS])
+        .replace('業態', 'ジャンル')
+        .replace('定休日', '休業日'),
+    ],
     ['semicolons', joinRows([HEADERS, CELLS], ';')],
     ['decimal commas', joinRows([HEADERS, CELLS], ';').replaceAll('.', ',')],
     ['tabs', joinRows([HEADERS, CELLS], '\t')],
@@ -127,6 +133,57 @@ describe('a CSV as a spreadsheet saves it', () => {
     expect((await importer.getOnlySpot()).postalCode).toBe(expected);
   });
 
+  it.each([
+    ['◎', null],
+    ['10席', null],
+    ['一部あり', null],
+    ['あり（窓側のみ）', '窓側のみ'],
+  ])('reads the outlet cell %s', async (hasOutlet, outletNote) => {
+    await importer.importCsv({ hasOutlet });
+    expect(await importer.getOnlySpot()).toMatchObject({
+      outletEvidence: 'store',
+      outletNote,
+    });
+  });
+
+  it.each(['×', '0席', 'なし（USBのみ）'])(
+    'lists no spot for the outlet cell %s',
+    async hasOutlet => {
+      await importer.importCsv({ hasOutlet });
+      expect(await importer.getSpots()).toEqual([]);
+    },
+  );
+
+  it.each([
+    ['カフェ・喫茶', 'こもれび', 'cafe'],
+    ['ネットカフェ', 'こもれび', 'other'],
+    ['ラーメン', 'こもれび', 'other'],
+    ['洋食', 'デニーズ', 'family_restaurant'],
+  ])('reads the genre %s of %s as %s', async (category, name, expected) => {
+    await importer.importCsv({ category, name });
+    expect((await importer.getOnlySpot()).category).toBe(expected);
+  });
+
+  it('applies an exception in the hours note', async () => {
+    await importer.importCsv({
+      hours: '8:00-20:00',
+      hoursNote: '土日は18時まで',
+    });
+    expect((await importer.getOnlySpot()).hours).toContainEqual({
+      day: 0,
+      open: '08:00',
+      close: '18:00',
+    });
+  });
+
+  it('gives unknown hours when the hours note announces a closure', async () => {
+    await importer.importCsv({
+      hours: '8:00-20:00',
+      hoursNote: '改装のため休業中',
+    });
+    expect((await importer.getOnlySpot()).hours).toEqual([]);
+  });
+
   it('joins the lines of an address', async () => {
     await importer.importCsv({ address: '東京都渋谷区渋谷1-1\r\n試験ビル' });
     expect((await importer.getOnlySpot()).address).toBe(
@@ -151,5 +208,14 @@ describe('a Shift_JIS file', () => {
     await expect(importer.importContent(bytes)).rejects.toThrow(
       '--encoding shift_jis',
     );
+  });
+});
+
+describe("a file in another of Excel's formats", () => {
+  it.each([
+    ['--encoding utf-16le', Buffer.from('\ufeffname\tlat\tlng', 'utf16le')],
+    ['Save a workbook (.xlsx) as CSV', Buffer.from('PK\x03\x04\xff', 'latin1')],
+  ])('stops the import with the advice "%s"', async (expected, bytes) => {
+    await expect(importer.importContent(bytes)).rejects.toThrow(expected);
   });
 });

@@ -9,10 +9,13 @@ describe('an invalid CSV', () => {
     ['lat', '139.7'],
     ['lng', 'east'],
     ['name', ''],
-    ['category', 'bar'],
+    ['name', '#N/A'],
+    ['closedDays', '#REF!'],
     ['postalCode', '12-34'],
     ['prefecture', '東'],
-    ['hasOutlet', '一部'],
+    ['hasOutlet', '△'],
+    ['hasOutlet', 'あり？'],
+    ['hasOutlet', 'あり（使用不可）'],
     ['lastVerifiedAt', '01/02/2026'],
     ['lastVerifiedAt', '2026-02-30'],
     ['lastVerifiedAt', '0000-01-01'],
@@ -71,6 +74,15 @@ describe('an invalid CSV', () => {
     await expect(importer.importContent(text)).rejects.toThrow(expectedMessage);
   });
 
+  it.each(['土日祝営業時間', '営業時間(平日)', '臨時休業', '閉店日', '状態'])(
+    'has the unknown column %s, which may close a store',
+    async header => {
+      await expect(importer.importCsv({ [header]: '' })).rejects.toThrow(
+        `"${header}" is unknown`,
+      );
+    },
+  );
+
   it('lists the first 20 errors and counts the rest', async () => {
     await expect(
       importer.importCsv(...Array(25).fill({ lat: 'x' })),
@@ -90,6 +102,16 @@ describe('a warning', () => {
       hours: [],
       hoursNote: '10時から日没まで',
     });
+  });
+
+  it('names the closed days that make the hours unknown', async () => {
+    const { warnings } = await importer.importCsv({
+      hours: '10:00-19:00',
+      closedDays: '日曜午後',
+    });
+    expect(warnings).toEqual([
+      expect.stringContaining('with the closed days "日曜午後"'),
+    ]);
   });
 
   it('names an unknown column', async () => {

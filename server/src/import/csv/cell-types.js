@@ -3,7 +3,7 @@ import { parsePostalCode } from '../../common/postal-code.js';
 import { parsePrefecture } from '../../common/prefectures.js';
 import { parseDate } from '../dates.js';
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '../source-record.js';
-import { createMatchKey, normalizeLine } from '../text.js';
+import { normalizeLine } from '../text.js';
 
 /**
  * @typedef {object} CellType
@@ -12,6 +12,17 @@ import { createMatchKey, normalizeLine } from '../text.js';
  */
 
 const UNKNOWN_VALUE = /^([\p{Dash}ー?]|不明|未確認|unknown|n\/a|null)$/iu;
+const TRUE_VALUE = /^(true|yes|y|(一部)?(あり|有り?)|はい|可|[○◯〇◎●✓✔])$/i;
+const FALSE_VALUE = /^(false|no|n|なし|無し?|いいえ|不可|[×✕✗])$/i;
+const COUNT = /^(\d+) ?(?:[席口個]|[か箇ヶカ]所)?$/;
+const VALUE_WITH_REMARK = /^([^(]+?) ?\((.+)\)$/;
+const PROHIBITION = /不可|禁止|故障|ない|ません|\b(no|not|ng)\b/i;
+const CATEGORY_PATTERNS = Object.entries({
+  family_restaurant: /family.?restaurant|ファミレス|ファミリー.?レストラン/i,
+  fast_food: /fast.?food|ファー?スト.?フード/i,
+  other: /^other$|その他|ネット.?カフェ|(漫画|まんが|マンガ)喫茶/i,
+  cafe: /caf[eé]|coffee|カフェ|喫茶|コーヒー|珈琲/i,
+});
 
 function createTextType(maxLength) {
   return {
@@ -30,15 +41,9 @@ function createValueType(expected, parseValue) {
   };
 }
 
-/** @param {unknown[][]} rows Each value, followed by its other spellings. */
-function createEnumType(expected, rows) {
-  const valuesByKey = new Map(
-    rows.flatMap(row =>
-      row.map(spelling => [createMatchKey(String(spelling)), row[0]]),
-    ),
-  );
-  return createValueType(expected, text =>
-    valuesByKey.get(createMatchKey(text)),
+function createEnumType(...values) {
+  return createValueType(`one of ${values.join(', ')}`, text =>
+    values.find(value => value === text.toLowerCase()),
   );
 }
 
@@ -55,18 +60,38 @@ function createCoordinateType({ min, max }) {
   );
 }
 
-const booleanType = createEnumType('あり, なし, yes, no, true or false', [
-  [true, 'yes', 'y', '1', 'あり', '有', '有り', 'はい', '可', '○', '◯', '〇'],
-  [false, 'no', 'n', '0', 'なし', '無', '無し', 'いいえ', '不可', '×', '✕'],
-]);
+/** あり（窓側のみ） gives the value text あり and the remark 窓側のみ. */
+export function splitRemark(text) {
+  const line = normalizeLine(text);
+  const [, valueText = line, remark = ''] = VALUE_WITH_REMARK.exec(line) ?? [];
+  return { valueText, remark };
+}
+
+function parseBoolean(text) {
+  const { valueText, remark } = splitRemark(text);
+  const count = Number(COUNT.exec(valueText)?.[1]);
+  if (FALSE_VALUE.test(valueText) || count === 0) {
+    return false;
+  }
+  const isTrue = TRUE_VALUE.test(valueText) || count > 0;
+  // あり（使用不可） contradicts itself.
+  return isTrue && !PROHIBITION.test(remark) ? true : undefined;
+}
+
+/** Any other genre, such as ラーメン, is null, which leaves the category to the store's chain. */
+function parseCategory(text) {
+  return (
+    CATEGORY_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null
+  );
+}
 
 /** @type {Record<string, CellType>} */
 export const CELL_TYPES = {
   name: createTextType(MAX_NAME_LENGTH),
   text: createTextType(MAX_TEXT_LENGTH),
-  boolean: booleanType,
-  booleanOrCount: createValueType(booleanType.expected, text =>
-    /^\d+$/.test(text) ? Number(text) > 0 : booleanType.parse(text),
+  boolean: createValueType(
+    'あり, なし, yes, no, true, false or a count, with any remark in brackets',
+    parseBoolean,
   ),
   lat: createCoordinateType(JAPAN_BOUNDS.lat),
   lng: createCoordinateType(JAPAN_BOUNDS.lng),
@@ -76,19 +101,7 @@ export const CELL_TYPES = {
   postalCode: createValueType('a postal code such as 150-0002', text =>
     parsePostalCode(/^\d{5,6}$/.test(text) ? text.padStart(7, '0') : text),
   ),
-  category: createEnumType(
-    'カフェ, ファミレス, ファストフード, その他, cafe, family_restaurant, fast_food or other',
-    [
-      ['cafe', 'café', 'カフェ', '喫茶', '喫茶店'],
-      ['family_restaurant', 'ファミレス', 'ファミリーレストラン'],
-      ['fast_food', 'ファストフード', 'ファーストフード'],
-      ['other', 'その他'],
-    ],
-  ),
-  evidence: createEnumType('store or chain', [['store'], ['chain']]),
-  status: createEnumType('active, flagged or hidden', [
-    ['active'],
-    ['flagged'],
-    ['hidden'],
-  ]),
+  category: createValueType('text', parseCategory),
+  evidence: createEnumType('store', 'chain'),
+  status: createEnumType('active', 'flagged', 'hidden'),
 };

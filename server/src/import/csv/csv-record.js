@@ -1,8 +1,9 @@
 import { SPOT_ID_PATTERN } from '../../spots/spots.schema.js';
+import { parseClosedStoreName } from '../closed-store-name.js';
 import { ImportError } from '../import-error.js';
 import { SOURCE_KINDS, SourceRecord } from '../source-record.js';
 import { normalizeLine, quoteValue } from '../text.js';
-import { REQUIRED_FIELD_NAMES } from './parse-csv-rows.js';
+import { REQUIRED_FIELD_NAMES } from './columns.js';
 
 const NULLABLE_FIELD_NAMES = [
   'nameEn',
@@ -36,6 +37,7 @@ export function createCsvRecord({ origin, values }, sourceName) {
     spotId:
       isExported && SPOT_ID_PATTERN.test(values.id ?? '') ? values.id : null,
     name: normalizeLine(values.name),
+    ...parseClosedStoreName(values.name),
     nameEn: values.nameEn && normalizeLine(values.nameEn),
     brand: values.chain,
     category: values.category,
@@ -49,9 +51,8 @@ export function createCsvRecord({ origin, values }, sourceName) {
     outletNote: values.outletNote && normalizeLine(values.outletNote),
     pcFriendly: values.pcFriendly,
     hasWifi: values.hasWifi,
-    hoursText: values.hours,
+    ...readHoursTexts(values, isExported),
     closedDaysText: values.closedDays,
-    hoursNote: values.hoursNote,
     lastVerifiedAt: values.lastVerifiedAt,
     exportedFields: isExported ? selectSpotFields(values) : null,
   });
@@ -69,6 +70,13 @@ function assertRequiredColumns(origin, values) {
       `${origin}: the header lacks ${missingFieldNames.join(', ')}. A store${idText} needs the columns 店名, 緯度 and 経度 (or name, lat and lng).`,
     );
   }
+}
+
+/** A note such as 土日は18時まで changes the hours. An exported note is only their source text. */
+function readHoursTexts({ hours, hoursNote }, isExported) {
+  return hours && hoursNote && !isExported
+    ? { hoursText: `${hours}\n${hoursNote}` }
+    : { hoursText: hours, hoursNote };
 }
 
 /** A file without an outlet column lists only stores that have one. */

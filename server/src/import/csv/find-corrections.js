@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { parseClosedStoreName } from '../closed-store-name.js';
 import { canShareId } from '../derivation/refresh-records.js';
 import { ImportError } from '../import-error.js';
 import { REASONS } from '../import-summary.js';
@@ -38,7 +39,7 @@ export function findCorrections(rows, spots, summary) {
         `${origin}: ignored the status "${status}". Reports and spots:verify set the status of an existing spot.`,
       );
     }
-    if (values.hasOutlet === false) {
+    if (values.hasOutlet === false || parseClosedStoreName(fields.name ?? '')) {
       removedIds.push(spot.id);
     } else if (Object.keys(fields).length > 0) {
       corrections.push({ id: spot.id, origin, fields });
@@ -74,7 +75,7 @@ function parseEditedSchedule({ origin, values }, spot, summary) {
     hoursNote,
   });
   if (hours && schedule.hours.length === 0) {
-    summary.warnings.push(formatHoursWarning(origin, hours));
+    summary.warnings.push(formatHoursWarning(origin, hours, schedule));
   }
   return schedule;
 }

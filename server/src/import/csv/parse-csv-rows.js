@@ -2,7 +2,12 @@ import Papa from 'papaparse';
 import { addDays } from '../dates.js';
 import { assertNoErrors, ImportError } from '../import-error.js';
 import { cleanText, quoteValue } from '../text.js';
-import { findColumn } from './columns.js';
+import { splitRemark } from './cell-types.js';
+import {
+  findHeaderIndex,
+  readColumns,
+  REQUIRED_FIELD_NAMES,
+} from './columns.js';
 import { unescapeCell } from './formula-escape.js';
 
 /**
@@ -12,12 +17,8 @@ import { unescapeCell } from './formula-escape.js';
  *   for a column that the file lacks.
  */
 
-export const REQUIRED_FIELD_NAMES = ['name', 'lat', 'lng'];
-
 const DELIMITERS = [',', ';', '\t'];
-const HEADER_SEARCH_ROW_COUNT = 20;
-const MIN_COLUMN_COUNT = 2;
-const OUTLET_HEADER = /コンセント|電源|充電|outlet|socket|power/i;
+const FORMULA_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|ERROR)!)$/;
 
 /**
  * @returns {CsvRow[]}
@@ -42,18 +43,8 @@ export function parseCsvRows(text, { path, today, summary }) {
       );
       continue;
     }
-    const values = {};
-    for (const column of columns) {
-      const cell = unescapeCell(cells[column.index] ?? '');
-      const value = cell === '' ? null : column.type.parse(cell);
-      const error = findValueError(column, value, today);
-      if (error) {
-        errors.push(
-          `${origin}, column ${column.header}: ${quoteValue(cell)} ${error}.`,
-        );
-      }
-      values[column.fieldName] = value;
-    }
+    const { values, cellErrors } = parseCells(cells, columns, today);
+    errors.push(...cellErrors.map(error => `${origin}, ${error}`));
     rows.push({ origin, values });
   }
   assertNoErrors(errors);
@@ -76,55 +67,32 @@ function parseTable(text, path) {
   return data.map(cells => cells.map(cleanText));
 }
 
-function findHeaderIndex(table, path) {
-  const columnCounts = table
-    .slice(0, HEADER_SEARCH_ROW_COUNT)
-    .map(cells => cells.filter(findColumn).length);
-  const maxColumnCount = Math.max(...columnCounts);
-  if (maxColumnCount < MIN_COLUMN_COUNT) {
-    throw new ImportError(
-      `${path} has no header in its first ${HEADER_SEARCH_ROW_COUNT} rows. Expected the columns 店名, 緯度 and 経度 (or name, lat and lng), separated by commas, semicolons or tabs.`,
-    );
-  }
-  return columnCounts.indexOf(maxColumnCount);
-}
-
-function readColumns(headers, { path, summary }) {
-  const columnsByFieldName = new Map();
-  const unknownHeaders = [];
-  for (const [index, header] of headers.entries()) {
-    const column = findColumn(header);
-    const earlierColumn = columnsByFieldName.get(column?.fieldName);
-    if (earlierColumn) {
-      throw new ImportError(
-        `${path}: the columns ${earlierColumn.header} and ${header} both give ${column.fieldName}. Remove one.`,
-      );
+function parseCells(cells, columns, today) {
+  const values = {};
+  const cellErrors = [];
+  let outletRemark;
+  for (const column of columns) {
+    const cell = unescapeCell(cells[column.index] ?? '');
+    const value = cell === '' ? null : column.type.parse(cell);
+    const error = findCellError(column, { cell, value, today });
+    if (error) {
+      cellErrors.push(`column ${column.header}: ${quoteValue(cell)} ${error}.`);
     }
-    if (column) {
-      columnsByFieldName.set(column.fieldName, { ...column, index, header });
-    } else if (header) {
-      unknownHeaders.push(header);
+    values[column.fieldName] = value;
+    if (column.fieldName === 'hasOutlet') {
+      outletRemark = splitRemark(cell).remark;
     }
   }
-
-  // Without an outlet column every row has an outlet, so ignoring a misnamed one would list them all.
-  const outletHeader = unknownHeaders.find(header =>
-    OUTLET_HEADER.test(header.normalize('NFKC')),
-  );
-  if (outletHeader && !columnsByFieldName.has('hasOutlet')) {
-    throw new ImportError(
-      `${path}: the column ${quoteValue(outletHeader)} is unknown. Name it コンセント (hasOutlet) if it says whether a store has an outlet, or コンセント備考 (outletNote) if it is a note.`,
-    );
+  if (outletRemark) {
+    values.outletNote ??= outletRemark;
   }
-  if (unknownHeaders.length > 0) {
-    summary.warnings.push(
-      `${path}: ignored the unknown columns ${unknownHeaders.map(quoteValue).join(', ')}.`,
-    );
-  }
-  return [...columnsByFieldName.values()];
+  return { values, cellErrors };
 }
 
-function findValueError({ fieldName, type }, value, today) {
+function findCellError({ fieldName, type }, { cell, value, today }) {
+  if (FORMULA_ERROR.test(cell)) {
+    return "must be a value, not a formula's error";
+  }
   if (value === undefined) {
     return `must be ${type.expected}`;
   }

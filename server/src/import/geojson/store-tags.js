@@ -1,5 +1,7 @@
 import { parsePostalCode } from '../../common/postal-code.js';
 import { parsePrefecture } from '../../common/prefectures.js';
+import { parseClosedStoreName } from '../closed-store-name.js';
+import { DISTANT_FUTURE, DISTANT_PAST } from '../dates.js';
 import { findChain } from '../find-chain.js';
 import { createMatchKey, normalizeLine } from '../text.js';
 import {
@@ -31,8 +33,6 @@ const LOCALITY_TAG_NAMES = [
 
 // A date tag may stop at the year or month. Such text still compares correctly with a full date.
 const PARTIAL_DATE = /^\d{4}(-\d{2}){0,2}/;
-const DISTANT_PAST = '0000';
-const DISTANT_FUTURE = '9999';
 
 /**
  * Reads the OpenStreetMap tags that All The Places also uses.
@@ -63,6 +63,7 @@ export function readStoreTags(tags) {
         : readDate(tags.opening_date ?? tags.start_date),
     endDate: tags.end_date === 'yes' ? DISTANT_PAST : readDate(tags.end_date),
     ...names,
+    ...parseClosedStoreName(names.name),
     ...outlet,
     ...readAddress(tags),
   };

@@ -5,7 +5,7 @@ import {
 } from './intervals.js';
 
 const NOON_HOUR = 12;
-const NOON_MINUTES = NOON_HOUR * MINUTES_PER_HOUR;
+export const NOON_MINUTES = NOON_HOUR * MINUTES_PER_HOUR;
 /**
  * Without 翌, a close before its open may be 12-hour notation: 9時~5時, 10:00~8:00. It is read as
  * the next day up to an hour that depends on its notation.

@@ -74,6 +74,7 @@ const UNSUPPORTED = compilePattern(
 const OTHER_CLOSURE = compilePattern(
   '(word | date) closed | date (boundary | $)',
 );
+const LONE_DATE = compilePattern('date (boundary | $)');
 const PLAIN_CLOSED_DAYS = compilePattern(
   '^ (days | closed | noClosure | irregular | filler | space | boundary)* $',
 );
@@ -111,6 +112,7 @@ export function parseClosedDays(text) {
       isUndatedClosure(tokens) ||
       matchesPattern(otherTokens, UNSUPPORTED) ||
       matchesPattern(tokens, PARTIAL_CLOSURE) ||
+      findMatches(tokens, LONE_DATE).some(isWholeMonth) ||
       findMatches(tokens, ORDINAL_THEN_DAYS).some(mayShareOrdinal),
   };
 }
@@ -121,6 +123,10 @@ function isUndatedClosure(tokens) {
     filterByType(tokens, 'closed').some(({ text }) => !text.endsWith('日')) &&
     !hasType(tokens, ...CLOSURE_LIMIT_TYPES)
   );
+}
+
+function isWholeMonth([date]) {
+  return date.text.endsWith('月');
 }
 
 /** In 第3水曜・木曜 and 第2土、日, the ordinal may apply to both days. */

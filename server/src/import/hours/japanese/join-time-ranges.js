@@ -1,6 +1,9 @@
 import { MINUTES_PER_DAY } from '../intervals.js';
-import { parseInterval } from '../times.js';
+import { NOON_MINUTES, parseInterval } from '../times.js';
 import { createRewriteStep, filterByType } from './tokens.js';
+
+// No leading zero, 午前 or am.
+const UNMARKED_TIME = /^[1-9][^m]*$/;
 
 /** Joins times into `range` tokens, and into `gap` tokens where the seats are closed. */
 export const joinTimeRanges = createRewriteStep([
@@ -29,5 +32,10 @@ export const joinTimeRanges = createRewriteStep([
 function createRange(match) {
   const [openToken, closeToken] = filterByType(match, 'time', 'number');
   const interval = parseInterval(openToken.text, closeToken.text);
-  return interval ? [{ type: 'range', interval }] : match;
+  if (!interval) {
+    return match;
+  }
+  const mayBeAfternoon =
+    UNMARKED_TIME.test(openToken.text) && interval.close <= NOON_MINUTES;
+  return [{ type: 'range', interval: { ...interval, mayBeAfternoon } }];
 }

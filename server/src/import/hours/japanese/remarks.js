@@ -21,7 +21,7 @@ const CLAUSE = compilePattern(
 );
 /** The remarks that can follow hours with no separator. */
 const UNSEPARATED_CLAUSE = compilePattern(
-  '(?<= range | closure) (irregular | phrase | days word* menu+) (?= boundary | $)',
+  '(?<= range | closure) (irregular | phrase | days word* menu+ | word+ possibility) (?= boundary | $)',
 );
 const EXCEPTION = compilePattern(
   '^ comma (closure | days only? (time | dash))',

@@ -1,7 +1,9 @@
 import { HOLIDAY, SATURDAY, SUNDAY, WEEKDAYS, isWeekday } from '../days.js';
-import { subtractDailyGap } from '../intervals.js';
+import { MINUTES_PER_HOUR, subtractDailyGap } from '../intervals.js';
 import { listLabelledDays, resolveStoreHours } from './store-hours.js';
 import { filterByType, hasType } from './tokens.js';
+
+const EARLIEST_USUAL_OPEN_MINUTES = 6 * MINUTES_PER_HOUR;
 
 /** Resolves the result of `readRules` into a week. Returns null if the rules are ambiguous. */
 export function resolveWeek(sourceRules) {
@@ -16,7 +18,7 @@ export function resolveWeek(sourceRules) {
     return null;
   }
   const week = addMealHours(storeWeek, serviceRules);
-  if (!week) {
+  if (!week || week.some(mayUseTwelveHourClock)) {
     return null;
   }
   for (const day of filterByType(rules, 'closure').flatMap(rule => rule.days)) {
@@ -28,6 +30,15 @@ export function resolveWeek(sourceRules) {
   const gaps = filterByType(rules, 'gap').map(gap => gap.interval);
   return week.map(
     intervals => intervals && gaps.reduce(subtractDailyGap, intervals),
+  );
+}
+
+/** True for 1時~6時, and for 11:30~2:00 6:00~9:00, whose intervals would be out of order. */
+function mayUseTwelveHourClock(intervals = []) {
+  return intervals.some(
+    ({ open, mayBeAfternoon }) =>
+      mayBeAfternoon &&
+      open < Math.max(EARLIEST_USUAL_OPEN_MINUTES, intervals[0].open),
   );
 }
 

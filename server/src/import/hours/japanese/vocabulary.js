@@ -33,7 +33,7 @@ export const VOCABULARY = {
   irregular: `不定休日?|不定期休?|臨時休[業館]日?(?:${EXISTS}|(?=の場合|の可能性|を除))|irregular(?: 祝日)?`,
   suspension:
     '休[業館店止]中|(?:一時|長期|臨時|冬[季期]間?)(?:休|閉)|営業を?[休停中]止|営業して(?:おり|い)ません' +
-    '|営業を?終了|見合わ?せ|自粛|無期限|改装|改修|工事中|ため、?(?:休業|お休み)|閉業|廃業|閉鎖|移転|(?:オープン|開店)予定|temporar|permanent',
+    '|営業を?終了|見合わ?せ|自粛|無期限|改装|改修|建て?替|撤退|(?:工事|リニューアル)中|ため、?(?:休業|お休み)|閉業|廃業|閉鎖|移転|(?:オープン|開店)予定|temporar|permanent',
   holidayCondition: HOLIDAY_CONDITION_PATTERN,
   closed:
     `休日(?=[ :は)]{1,3}(?:${DAY}|[毎第不な年]))` +
@@ -60,16 +60,18 @@ export const VOCABULARY = {
   opens: 'オープン|開店(?:時[間刻])?|open(?!ing)',
   closes: '閉店(?:時[間刻])?|クローズ|close',
   from: 'から|(?<!に)より|from',
-  until: 'まで|迄|until|till',
+  until: '(?:まで|迄)(?:受け?付け?)?|until|till',
   during: 'の間',
   only: 'のみ|に限り|only',
   business: '営業(?:時間|日(?=に|・営業))?|(?:opening |business )?hours',
-  ambiguousDays: '週末|冬|曜|winter|\\b(?:mo|tu|we|th|fr|sa|su|ph)\\b',
+  ambiguousDays:
+    '(?:開[催庁館校園]|授業|[奇偶]数)[日月](?!に準)|ウ[ィイ]ークデ|(?:カレンダー|暦)(?:通|どお)り|週に?\\d[回日]' +
+    '|週末|冬|曜|winter|\\b(?:mo|tu|we|th|fr|sa|su|ph)\\b',
   // Words that select a part of the days before them: 土曜(隔週).
   subset: '隔週|第|午[前後]|月に?\\d回',
   // Words that may limit when or to whom the store is open.
   restriction:
-    '[休閉止限季夏春秋]|期間|予約|会員|宿泊|関係者|[社職]員|専[用門]|予定|再開|終了|準備中|工事|貸切' +
+    '[休閉止限季夏春秋]|期間|予約|会員|宿泊|関係者|[社職]員|専[用門]|予定|再開|終了|準備中|中抜け|工事|貸切|晴天|学内|一部店舗|未確認' +
     '|不[可明定]|未定|ません|ない|異な|[一二三四五六七八九十]時|\\?|summer|season|member|reserv|except|soon|\\bnot?\\b',
   filler:
     '(?:と|に)?(?:させて(?:いただ|頂)(?:きます|いております)|(?:いた|致)?します|して(?:おり|い)ます|行います|なって(?:おり|い)ます|なります|なる|する)' +

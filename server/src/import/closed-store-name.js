@@ -1,0 +1,21 @@
+import { DISTANT_PAST } from './dates.js';
+import { normalizeLine } from './text.js';
+
+const CLOSED = '(?:閉店|閉業|廃業|休業中)(?!予定)(?:済み?|しました)?';
+const CLOSED_LABEL = new RegExp(
+  String.raw`[(【[][^(【[)】\]]*${CLOSED}[)】\]]|※?${CLOSED}`,
+);
+
+/**
+ * Returns a record's `name` and `endDate` for a name such as 【閉店】喫茶さくら, or else undefined.
+ * The label is removed, so that the record still matches the store's other records.
+ */
+export function parseClosedStoreName(text) {
+  const name = normalizeLine(text);
+  return CLOSED_LABEL.test(name)
+    ? {
+        name: normalizeLine(name.replace(CLOSED_LABEL, '')),
+        endDate: DISTANT_PAST,
+      }
+    : undefined;
+}
