@@ -91,8 +91,11 @@ export class ImportService {
           );
         }
         // A derived spot that has no record is removed.
-        sqlSpotIds.forEach(id => snapshot.derivedFieldsById.set(id, {}));
-        return { records };
+        const derivedFieldsById = new Map([
+          ...snapshot.derivedFieldsById,
+          ...sqlSpotIds.map(id => [id, {}]),
+        ]);
+        return { records, derivedFieldsById };
       },
     );
   }
@@ -110,15 +113,12 @@ export class ImportService {
             .filter(id => !recordSpotIds.has(id))
             .map(id => `No source lists a spot with the id ${quoteValue(id)}.`),
         );
+        const spots = await this.spotsRepository.findSpots(transaction, ids);
         // A missing spot without derived fields is added, and one that equals them has no correction.
-        ids.forEach(id => snapshot.derivedFieldsById.delete(id));
-        for (const spot of await this.spotsRepository.findSpots(
-          transaction,
-          ids,
-        )) {
-          snapshot.derivedFieldsById.set(spot.id, spot);
-        }
-        return {};
+        const derivedFieldsById = new Map(snapshot.derivedFieldsById);
+        ids.forEach(id => derivedFieldsById.delete(id));
+        spots.forEach(spot => derivedFieldsById.set(spot.id, spot));
+        return { derivedFieldsById };
       },
     );
   }

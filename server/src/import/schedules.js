@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { addDays } from './dates.js';
 import { parseJapaneseSchedule } from './hours/japanese-hours.js';
+import { parseClosedDays } from './hours/japanese/closed-days.js';
 import { parseOsmSchedule } from './hours/osm-hours.js';
 import { SOURCE_KINDS } from './source-record.js';
 import { quoteValue } from './text.js';
@@ -55,6 +56,12 @@ export function getRecordSchedule(record, { today, summary }) {
     isOpenPastMidnight(schedule) &&
     (record.hoursCheckDate ?? '') < addDays(today, -MAX_CHECK_AGE_DAYS);
   return isStale ? { ...UNKNOWN_SCHEDULE, hoursNote: hoursText } : schedule;
+}
+
+/** True if the record's closed days would override any hours. */
+export function hasClosures({ closedDaysText }) {
+  const { days, invalidatesHours } = parseClosedDays(closedDaysText ?? '');
+  return days.length > 0 || invalidatesHours;
 }
 
 function parseSchedule({ kind, ...texts }) {

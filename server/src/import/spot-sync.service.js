@@ -22,6 +22,7 @@ import { SpotTableRepository } from './spot-table.repository.js';
 /**
  * @typedef {object} Edit What a command changes.
  * @property {import('./source-record.js').SourceRecord[]} [records] All records after the command.
+ * @property {Map<string, object>} [derivedFieldsById] Replaces the snapshot's as the baseline for changes.
  * @property {{id: string, origin: string, fields: object}[]} [corrections]
  * @property {string[]} [removedIds] Spots that no later import may add again.
  */
@@ -49,17 +50,19 @@ export class SpotSyncService {
       const snapshot = await this.#loadSnapshot(transaction);
       const {
         records = snapshot.records,
+        derivedFieldsById = snapshot.derivedFieldsById,
         corrections = [],
         removedIds = [],
       } = await createEdit(snapshot, transaction);
+      const baseline = { spotIds: snapshot.spotIds, derivedFieldsById };
 
       onProgress(`Deriving spots from ${records.length} records`);
-      const stores = deriveStores(records, snapshot, {
+      const stores = deriveStores(records, baseline, {
         today,
         summary,
         addressResolver: this.#addressResolver,
       });
-      const changes = planSpotChanges(stores, snapshot, new Set(removedIds));
+      const changes = planSpotChanges(stores, baseline, new Set(removedIds));
       if (!isDryRun) {
         onProgress('Writing');
         await this.#writeWithoutLocks(transaction, {
@@ -81,7 +84,7 @@ export class SpotSyncService {
         {
           changedStores: changes.changedStores,
           corrections,
-          derivedFieldsById: snapshot.derivedFieldsById,
+          derivedFieldsById,
           summary,
         },
       );

@@ -16,6 +16,18 @@ describe('an address', () => {
     },
   );
 
+  // 稚内駅 is Japan's northernmost station, at latitude 45.417.
+  it.each([
+    ['0.9 km', 45.425, '北海道 稚内駅付近'],
+    ['1.1 km', 45.427, '北海道 稚内市付近'],
+  ])(
+    '%s from the nearest station (latitude %d) is %s',
+    async (_distance, lat, expected) => {
+      await importer.importOsm({ lat, lng: 141.677 });
+      expect((await importer.getOnlySpot()).address).toBe(expected);
+    },
+  );
+
   it('names the nearest municipality where no station is near', async () => {
     await importer.importOsm(CHICHIJIMA);
     expect((await importer.getOnlySpot()).address).toBe('東京都 小笠原村付近');

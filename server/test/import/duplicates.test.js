@@ -197,3 +197,14 @@ describe('import order', () => {
     );
   });
 });
+
+describe('a CSV row with closed days and no hours', () => {
+  it('takes no hours from a source that lacks those closures', async () => {
+    await importer.importCsv({ closedDays: '水曜日' });
+    await importer.importOsm({ opening_hours: '07:00-22:00' });
+    expect(await importer.getOnlySpot()).toMatchObject({
+      hours: [],
+      closedDays: { weekdays: [3] },
+    });
+  });
+});

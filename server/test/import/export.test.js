@@ -86,12 +86,19 @@ describe('export, import and export', () => {
 });
 
 describe('an exported cell', () => {
-  it.each(['=1+1', '+81', '-2', '@SUM(A1)', '=1+1\n2', '0012', '12e4'])(
-    '%j stays text in a spreadsheet',
-    async name => {
-      await insertSpot(importer.testApp.database, { name });
-      const { data } = Papa.parse(await importer.exportCsv(), { header: true });
-      expect(data[0].name).toBe(`'${name}`);
-    },
-  );
+  it.each([
+    '=1+1',
+    '+81',
+    '-2',
+    '@SUM(A1)',
+    '＝1＋1',
+    '＠SUM(A1)',
+    '=1+1\n2',
+    '0012',
+    '12e4',
+  ])('%j stays text in a spreadsheet', async name => {
+    await insertSpot(importer.testApp.database, { name });
+    const { data } = Papa.parse(await importer.exportCsv(), { header: true });
+    expect(data[0].name).toBe(`'${name}`);
+  });
 });

@@ -117,11 +117,11 @@ describe('--prune', () => {
   });
 
   it('refuses to remove more', async () => {
-    await importer.importCsv(...createStores(10));
-    await expect(importWithPrune(...createStores(7))).rejects.toThrow(
-      "3 of this source's 10 spots",
+    await importer.importCsv(...createStores(24));
+    await expect(importWithPrune(...createStores(19))).rejects.toThrow(
+      "5 of this source's 24 spots",
     );
-    expect(await importer.getSpots()).toHaveLength(10);
+    expect(await importer.getSpots()).toHaveLength(24);
   });
 
   it('leaves other sources and spots inserted by SQL alone', async () => {

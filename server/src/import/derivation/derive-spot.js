@@ -1,6 +1,6 @@
 import { findChain } from '../find-chain.js';
 import { REASONS } from '../import-summary.js';
-import { getRecordSchedule } from '../schedules.js';
+import { getRecordSchedule, hasClosures } from '../schedules.js';
 import { SOURCE_KINDS } from '../source-record.js';
 import { isUsableAddress } from './address-resolver.js';
 
@@ -63,11 +63,7 @@ export function deriveSpotFields(records, context) {
   const { name, lat, lng } = best;
   const { address } = selectRecord(record => isUsableAddress(record.address));
   const postalCode = selectField('postalCode');
-  // Undated hours beside the best record's date would appear as verified.
-  const hoursRecord = selectRecord(
-    record =>
-      record.hoursText && (record.lastVerifiedAt || !best.lastVerifiedAt),
-  );
+  const hoursRecord = selectRecord(record => canSupplyHours(record, best));
 
   const fields = {
     name,
@@ -103,6 +99,15 @@ export function deriveSpotFields(records, context) {
       records.filter(record => creditedRecords.has(record)),
     ),
   };
+}
+
+function canSupplyHours(record, best) {
+  // Undated hours beside the best record's date would appear as verified.
+  const lacksDate = best.lastVerifiedAt && !record.lastVerifiedAt;
+  // Another record's hours would show the store as open on the best record's closed days.
+  return (
+    record.hoursText && !lacksDate && (record === best || !hasClosures(best))
+  );
 }
 
 function hasGateKeyword({ name, address }) {

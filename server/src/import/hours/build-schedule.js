@@ -16,6 +16,9 @@ import {
 } from './intervals.js';
 import { splitOvernightIntervals } from './split-overnight.js';
 
+/** Longer text is not parsed. Real hours text stays under half of this. */
+export const MAX_PARSED_LENGTH = 1000;
+
 const NO_CLOSURES = { days: [], irregular: false, note: null };
 
 /** Builds the Schedule of a spot whose hours are unknown. */

@@ -1,4 +1,9 @@
-import { buildSchedule, buildUnknownSchedule } from './build-schedule.js';
+import { cleanText } from '../text.js';
+import {
+  MAX_PARSED_LENGTH,
+  buildSchedule,
+  buildUnknownSchedule,
+} from './build-schedule.js';
 import { arrangeLabels } from './japanese/arrange-labels.js';
 import { parseClosedDays } from './japanese/closed-days.js';
 import { joinTimeRanges } from './japanese/join-time-ranges.js';
@@ -13,7 +18,6 @@ import {
 import { resolveWeek } from './japanese/resolve-week.js';
 import { tokenizeText } from './japanese/tokens.js';
 import { isOsmSyntax, parseOsmHours } from './osm-hours.js';
-import { MAX_PARSED_LENGTH, cleanSourceText } from './source-text.js';
 
 /** Each step maps tokens to tokens, and leaves those that it does not understand. */
 const REWRITE_STEPS = [
@@ -26,8 +30,8 @@ const REWRITE_STEPS = [
 
 /** Parses the 営業時間 and 定休日 text of a store into a Schedule. Either may be empty. */
 export function parseJapaneseSchedule({ hoursText, closedDaysText }) {
-  const sourceText = cleanSourceText(hoursText);
-  const closures = parseClosedDays(cleanSourceText(closedDaysText));
+  const sourceText = cleanText(hoursText);
+  const closures = parseClosedDays(cleanText(closedDaysText));
   if (closures.invalidatesHours || sourceText.length > MAX_PARSED_LENGTH) {
     return buildUnknownSchedule(sourceText, closures);
   }

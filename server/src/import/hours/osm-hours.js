@@ -1,5 +1,6 @@
 import OpeningHours from 'opening_hours';
-import { buildSchedule } from './build-schedule.js';
+import { cleanText } from '../text.js';
+import { MAX_PARSED_LENGTH, buildSchedule } from './build-schedule.js';
 import {
   DAY_AFTER_HOLIDAY,
   DAY_BEFORE_HOLIDAY,
@@ -8,7 +9,6 @@ import {
   listDayRange,
 } from './days.js';
 import { MINUTES_PER_DAY, containsAll, overlapsAny } from './intervals.js';
-import { MAX_PARSED_LENGTH, cleanSourceText } from './source-text.js';
 import { parseInterval } from './times.js';
 
 const LOCATION = { address: { country_code: 'jp' } };
@@ -45,7 +45,7 @@ const OSM_KEYWORD = new RegExp(`\\b(?:${WEEKDAY}|PH)\\b|^24/7`);
 
 /** Parses the value of an OpenStreetMap `opening_hours` tag into a Schedule. */
 export function parseOsmSchedule(text) {
-  const sourceText = cleanSourceText(text);
+  const sourceText = cleanText(text);
   return buildSchedule(sourceText, parseOsmHours(sourceText));
 }
 

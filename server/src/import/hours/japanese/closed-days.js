@@ -1,5 +1,5 @@
+import { MAX_PARSED_LENGTH } from '../build-schedule.js';
 import { HOLIDAY, isWeekday } from '../days.js';
-import { MAX_PARSED_LENGTH } from '../source-text.js';
 import { parseDayLabel } from './day-labels.js';
 import {
   compilePattern,
