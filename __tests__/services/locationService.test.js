@@ -19,13 +19,14 @@ const { createLocationService } = require('../../src/services/locationService');
 const NOW_MS = Date.parse('2027-01-13T03:00Z');
 const TEN_MINUTES_MS = 600_000;
 const SHIBUYA = { lat: 35.658, lng: 139.701 };
+const EBISU = { lat: 35.647, lng: 139.71 };
 
 let location;
 let emitAppState;
 
-function emitPosition(timestamp = NOW_MS) {
+function emitPosition(timestamp = NOW_MS, { lat, lng } = SHIBUYA) {
   DeviceEventEmitter.emit('geolocationDidChange', {
-    coords: { latitude: SHIBUYA.lat, longitude: SHIBUYA.lng },
+    coords: { latitude: lat, longitude: lng },
     timestamp,
   });
 }
@@ -59,7 +60,6 @@ beforeEach(() => {
 test('resolves with the first position', async () => {
   expect(await runRequest(emitPosition)).toEqual({
     ...SHIBUYA,
-    timestampMs: NOW_MS,
   });
 });
 
@@ -141,18 +141,18 @@ test.each([
 );
 
 test.each([
-  ['skips', 'precise', NOW_MS],
-  ['accepts', 'approximate', NOW_MS - TEN_MINUTES_MS],
+  ['skips', 'precise', SHIBUYA],
+  ['accepts', 'approximate', EBISU],
 ])(
   'iOS %s a 10-minute-old position with %s permission',
-  async (_action, permission, expectedTimestampMs) => {
+  async (_action, permission, expectedPosition) => {
     setPlatform('ios');
     checkPermission.mockResolvedValue(permission);
     const position = await runRequest(() => {
-      emitPosition(NOW_MS - TEN_MINUTES_MS);
-      emitPosition(NOW_MS);
+      emitPosition(NOW_MS - TEN_MINUTES_MS, EBISU);
+      emitPosition(NOW_MS, SHIBUYA);
     });
-    expect(position.timestampMs).toBe(expectedTimestampMs);
+    expect(position).toEqual(expectedPosition);
   },
 );
 

@@ -27,7 +27,7 @@ import { createStorageService } from './storageService';
  * @property {() => Promise<LocationPermission>} checkPermission Never prompts. Android
  *   reports `blocked` as `denied` here; only `requestPermission` tells them apart.
  * @property {() => Promise<LocationPermission>} requestPermission
- * @property {() => Promise<{lat: number, lng: number, timestampMs: number}>} getPosition
+ * @property {() => Promise<{lat: number, lng: number}>} getPosition
  *   Concurrent calls share one request. Rejects without permission, after 30 s, or when the
  *   app enters the background. An approximate position can be 20 minutes old.
  * @property {() => Promise<void>} openSettings
@@ -85,7 +85,7 @@ import { createStorageService } from './storageService';
  * @property {string} accessibilityLabel
  * @property {MapMarker[]} markers
  * @property {(region: MapRegion) => void} onRegionChange Called when the camera settles.
- * @property {() => void} onUserPan Called once per drag.
+ * @property {() => void} onUserPan Called once per drag or zoom gesture.
  */
 
 /**

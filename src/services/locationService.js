@@ -74,12 +74,8 @@ async function requestPosition() {
   if (!options) {
     throw new Error(`Location permission is ${permission}.`);
   }
-  const { coords, timestamp } = await waitForFirstFix(options);
-  return {
-    lat: coords.latitude,
-    lng: coords.longitude,
-    timestampMs: Math.floor(timestamp),
-  };
+  const { coords } = await waitForFirstFix(options);
+  return { lat: coords.latitude, lng: coords.longitude };
 }
 
 /** @returns {import('./deviceServices').LocationService} */

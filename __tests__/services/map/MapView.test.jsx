@@ -98,6 +98,19 @@ test('reports each drag once', () => {
   expect(props.onUserPan).toHaveBeenCalledTimes(2);
 });
 
+test.each([
+  ['a zoom gesture', { ...TOKYO, latDelta: 0.01, lngDelta: 0.005 }, 1],
+  ['a tap', TOKYO, 0],
+])(
+  'after %s without a drag, reports a pan only if the zoom changed',
+  (_description, region, expectedCallCount) => {
+    renderReadyMap();
+    emitMapEvent('touchStart');
+    emitSettledRegion(region);
+    expect(props.onUserPan).toHaveBeenCalledTimes(expectedCallCount);
+  },
+);
+
 test('completes an animation that a padding change interrupted', () => {
   renderReadyMap();
   animateToRegion(OSAKA);

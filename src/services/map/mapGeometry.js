@@ -3,6 +3,7 @@ const WORLD_SIZE = 256;
 const MIN_VIEWPORT_HEIGHT = 48;
 /** Fraction of a region's span within which two centres count as equal. */
 const CENTRE_TOLERANCE = 0.02;
+const ZOOM_LEVEL_TOLERANCE = 0.1;
 
 export function convertToNativeRegion({ lat, lng, latDelta, lngDelta }) {
   return {
@@ -54,4 +55,11 @@ export function clampPadding(padding, mapHeight) {
   const maxTotal = Math.max(mapHeight - MIN_VIEWPORT_HEIGHT, 0);
   const bottom = Math.min(padding.bottom, maxTotal);
   return { top: Math.min(padding.top, maxTotal - bottom), bottom };
+}
+
+export function isSameZoom(region, otherRegion) {
+  return (
+    Math.abs(Math.log2(region.lngDelta / otherRegion.lngDelta)) <
+    ZOOM_LEVEL_TOLERANCE
+  );
 }

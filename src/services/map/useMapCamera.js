@@ -1,5 +1,9 @@
 import { useRef } from 'react';
-import { convertFromNativeRegion, isCentredOn } from './mapGeometry';
+import {
+  convertFromNativeRegion,
+  isCentredOn,
+  isSameZoom,
+} from './mapGeometry';
 import { getMapProvider } from './mapProviders';
 
 /** Makes the native map in `mapRef` reach each requested region, unless the user touches it first. */
@@ -16,6 +20,7 @@ export function useMapCamera({
   /** Holds the instance, not a flag, because a remounted map is not ready either. */
   const readyMapRef = useRef(null);
   const isPanReportedRef = useRef(false);
+  const isTouchedRef = useRef(false);
 
   const isMapReady = () =>
     mapRef.current !== null && mapRef.current === readyMapRef.current;
@@ -32,6 +37,7 @@ export function useMapCamera({
     regionRef.current = region;
     isMovePendingRef.current = true;
     isPanReportedRef.current = false;
+    isTouchedRef.current = false;
     if (isMapReady()) {
       moveCamera(durationMs);
     }
@@ -45,6 +51,10 @@ export function useMapCamera({
 
   function handleRegionChangeComplete(nativeRegion) {
     const region = convertFromNativeRegion(nativeRegion);
+    // A pinch or a double tap moves the camera without a drag event.
+    if (isTouchedRef.current && !isSameZoom(region, regionRef.current)) {
+      handlePanDrag();
+    }
     if (isMapReady()) {
       // A padding change cancels a running animation on Android.
       const isInterrupted =
@@ -60,6 +70,7 @@ export function useMapCamera({
   }
 
   function handleTouchStart() {
+    isTouchedRef.current = true;
     isMovePendingRef.current = false;
     isPanReportedRef.current = false;
   }
