@@ -21,6 +21,7 @@ import {
   pressButton,
   resumeApp,
   sendReport,
+  setConnection,
 } from '../support/userActions';
 
 const spots = [createSpot({ name: 'Komorebi' })];
@@ -85,6 +86,16 @@ describe('announcements', () => {
     await launchOnNewDevice({ spots, ...deviceOptions });
 
     expect(getAnnouncements()).toEqual([message]);
+  });
+
+  test('the offline banner is spoken once, although three tabs have it', async () => {
+    const device = await launchOnNewDevice({ spots });
+    await openTab('Nearby');
+    await pressControl('checkbox', 'Favourite: Komorebi');
+    await openTab('Favourites');
+    await setConnection(device, false);
+
+    expect(getAnnouncements()).toEqual(['Offline – data from 14 Jan']);
   });
 
   test('a toast is spoken, and leaves after 3.5 seconds', async () => {

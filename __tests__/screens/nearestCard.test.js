@@ -5,7 +5,7 @@ import {
   createSpot,
   DEFAULT_TIME,
 } from '../support/fixtures';
-import { launchOnNewDevice } from '../support/renderApp';
+import { launchOnNewDevice, pressControl } from '../support/renderApp';
 import {
   getButton,
   getCard,
@@ -161,4 +161,11 @@ describe('sheet', () => {
     await pressAndroidBack();
     expect(getButton(HANDLE)).toBeCollapsed();
   });
+});
+
+test('says when a filter limits its choice', async () => {
+  await launchOnNewDevice({ spots: [createSpot()] });
+  await pressControl('checkbox', 'Cafe');
+
+  expect(getCard()).toHaveAccessibleName(/Filters on/);
 });

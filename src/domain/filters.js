@@ -2,6 +2,10 @@ import { getOpenStatus } from './openingHours';
 
 /** @typedef {{categories: string[], isOpenNow: boolean, isPcAndWifi: boolean}} Filters */
 
+export function hasAttributeFilters({ categories, isPcAndWifi }) {
+  return categories.length > 0 || isPcAndWifi;
+}
+
 /** Applies the category and "PC + Wi-Fi" filters, which do not depend on the time. */
 export function matchesAttributeFilters(spot, { categories, isPcAndWifi }) {
   const matchesCategory =

@@ -4,7 +4,9 @@ import {
   METERS_PER_LATITUDE_DEGREE,
 } from './distance';
 
-const MIN_SPAN_METERS = 1400;
+const OVERVIEW_SPOT_COUNT = 8;
+const MIN_OVERVIEW_SPAN_METERS = 700;
+const MAX_OVERVIEW_SPAN_METERS = 1400;
 /** Leaves room between the target's pin and the edge of the region. */
 const SPAN_PER_TARGET_OFFSET = 2.9;
 /** The share of the visible height that the user must pan for "Search this area". */
@@ -12,18 +14,28 @@ const PAN_THRESHOLD_RATIO = 0.25;
 
 /** @typedef {{lat: number, lng: number, latDelta: number, lngDelta: number}} Region */
 
+/** The span that shows the nearest few of `entries`, so that a dense area has pins rather than clusters. */
+export function getOverviewSpanMeters(entries) {
+  const distanceMeters =
+    entries[OVERVIEW_SPOT_COUNT - 1]?.distanceMeters ?? Infinity;
+  return Math.min(
+    Math.max(distanceMeters * SPAN_PER_TARGET_OFFSET, MIN_OVERVIEW_SPAN_METERS),
+    MAX_OVERVIEW_SPAN_METERS,
+  );
+}
+
 /** @returns {Region} Centred on `centre`, and large enough to show `target`. */
-export function getRegionAround(centre, target) {
+export function getRegionAround(centre, target, minSpanMeters) {
   const { lat, lng } = centre;
   return {
     lat,
     lng,
     latDelta: Math.max(
-      MIN_SPAN_METERS / METERS_PER_LATITUDE_DEGREE,
+      minSpanMeters / METERS_PER_LATITUDE_DEGREE,
       Math.abs(target.lat - lat) * SPAN_PER_TARGET_OFFSET,
     ),
     lngDelta: Math.max(
-      MIN_SPAN_METERS / getMetersPerLongitudeDegree(lat),
+      minSpanMeters / getMetersPerLongitudeDegree(lat),
       Math.abs(target.lng - lng) * SPAN_PER_TARGET_OFFSET,
     ),
   };

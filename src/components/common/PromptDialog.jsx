@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Modal, Portal, useTheme } from 'react-native-paper';
 import { RADII, SPACING } from '../../config/theme';
 import { ButtonPair } from './ButtonPair';
 import { IconTile } from './IconTile';
@@ -17,23 +17,33 @@ export function PromptDialog({
   onDismiss,
 }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   return (
     <Portal>
-      <Dialog
+      {/* Paper's Dialog wraps this Modal, but cannot translate the backdrop's label. */}
+      <Modal
         visible={isVisible}
         dismissable={hasCancelButton}
         dismissableBackButton
+        overlayAccessibilityLabel={t('common.close')}
         onDismiss={onDismiss}
-        style={styles.dialog}
+        contentContainerStyle={[
+          styles.dialog,
+          { backgroundColor: colors.card },
+        ]}
       >
         <ScrollView contentContainerStyle={styles.content}>
           <IconTile icon={icon} size={56} />
-          <ThemedText role="heading" variant="title">
+          <ThemedText
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </ThemedText>
-          <MutedText variant="body">{body}</MutedText>
-        </ScrollView>
-        <View style={styles.actions}>
+          <MutedText variant="body" style={styles.body}>
+            {body}
+          </MutedText>
           <ButtonPair
             secondary={
               hasCancelButton && {
@@ -43,14 +53,18 @@ export function PromptDialog({
             }
             primary={action}
           />
-        </View>
-      </Dialog>
+        </ScrollView>
+      </Modal>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '85%', borderRadius: RADII.sheet },
-  content: { paddingHorizontal: SPACING.xl, gap: SPACING.md },
-  actions: { padding: SPACING.xl },
+  dialog: {
+    maxHeight: '90%',
+    marginHorizontal: SPACING.xl,
+    borderRadius: RADII.sheet,
+  },
+  content: { padding: SPACING.xl, gap: SPACING.md },
+  body: { marginBottom: SPACING.md },
 });

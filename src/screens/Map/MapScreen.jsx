@@ -13,6 +13,7 @@ import { useArea } from '../../hooks/useArea';
 import { useFilters } from '../../hooks/useFilters';
 import { useOrigin } from '../../hooks/useOrigin';
 import { useServices } from '../../hooks/useServices';
+import { useSpotActions } from '../../hooks/useSpotActions';
 import { useSurroundings } from '../../hooks/useSurroundings';
 import { NoticeBanners } from '../shared/NoticeBanners';
 import { LocationDialogs } from './LocationDialogs';
@@ -32,12 +33,10 @@ export function MapScreen({ navigation }) {
   const { isAwaitingFirstAnswer, returnToPosition, dialogProps } =
     useLocationPrompts();
   const { selectMapArea } = useArea();
+  const { openDirections } = useSpotActions();
   const filterProps = useFilters();
   const layout = useMapLayout();
-  const { mapRef, ...camera } = useCameraFollow(
-    nearest?.selected.spot,
-    layout.mapPadding,
-  );
+  const { mapRef, ...camera } = useCameraFollow(layout.mapPadding);
   const markers = useMapMarkers(camera.region, camera.expandCluster);
 
   function recentreMap() {
@@ -78,17 +77,29 @@ export function MapScreen({ navigation }) {
           />
         )}
       </View>
-      <View style={[styles.buttons, layout.buttonsStyle]}>
-        <RoundMapButton
-          icon="list"
-          label={t('map.showList')}
-          onPress={() => navigation.navigate(ROUTES.NEARBY)}
-        />
-        <RoundMapButton
-          icon="locate"
-          label={t('map.recentre')}
-          onPress={recentreMap}
-        />
+      <View style={[styles.buttonBar, { bottom: layout.buttonsBottom }]}>
+        <View
+          style={[styles.buttons, { flexDirection: layout.buttonsDirection }]}
+        >
+          <RoundMapButton
+            icon="list"
+            label={t('map.showList')}
+            onPress={() => navigation.navigate(ROUTES.NEARBY)}
+          />
+          <RoundMapButton
+            icon="locate"
+            label={t('map.recentre')}
+            onPress={recentreMap}
+          />
+        </View>
+        {layout.isCardClipped && nearest && !nearest.isBeyondRadius && (
+          <RoundMapButton
+            isPrimary
+            icon="directions"
+            label={t('spot.directions')}
+            onPress={() => openDirections(nearest.selected.spot)}
+          />
+        )}
       </View>
       <NearestSheet {...layout.sheetProps} />
       <LocationDialogs {...dialogProps} />
@@ -106,10 +117,13 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   controls: { gap: SPACING.xs, pointerEvents: 'box-none' },
-  buttons: {
+  buttonBar: {
     position: 'absolute',
     left: SPACING.lg,
-    gap: SPACING.md,
+    right: SPACING.lg,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
+  buttons: { gap: SPACING.md, pointerEvents: 'box-none' },
 });

@@ -7,6 +7,8 @@ import { MutedText } from '../../components/common/ThemedText';
 import { MapSheet } from '../../components/map/MapSheet';
 import { NearestCard } from '../../components/spot/NearestCard';
 import { SpotListItem } from '../../components/spot/SpotList';
+import { hasAttributeFilters } from '../../domain/filters';
+import { useFilters } from '../../hooks/useFilters';
 import { useOrigin } from '../../hooks/useOrigin';
 import { useSpotActions } from '../../hooks/useSpotActions';
 import { useSpotListProps } from '../../hooks/useSpotListProps';
@@ -21,6 +23,7 @@ export function NearestSheet(sheetProps) {
   const { t } = useTranslation();
   const { entries, nearest, loadStatus } = useSurroundings();
   const { originNote } = useOrigin();
+  const { filters } = useFilters();
   const { openDirections } = useSpotActions();
   const listProps = useSpotListProps();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -51,6 +54,7 @@ export function NearestSheet(sheetProps) {
         nowMs={listProps.nowMs}
         note={joinParts([
           originNote,
+          hasAttributeFilters(filters) && t('card.filtered'),
           loadStatus !== 'loaded' && t(`card.${loadStatus}`),
         ])}
         isApproximate={listProps.isApproximate}

@@ -1,11 +1,13 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import {
+  getOverviewSpanMeters,
   getRegionAround,
   isRegionAwayFrom,
   zoomRegion,
 } from '../../domain/mapRegion';
 import { useOrigin } from '../../hooks/useOrigin';
+import { useSurroundings } from '../../hooks/useSurroundings';
 
 const CAMERA_ANIMATION_MS = 400;
 
@@ -13,14 +15,17 @@ const CAMERA_ANIMATION_MS = 400;
  * Keeps the origin and the card's spot in view until the user pans. A position refresh then leaves
  * the camera alone, while a new area or `resetCamera` makes it follow again.
  */
-export function useCameraFollow(spot, padding) {
+export function useCameraFollow(padding) {
   const { origin, area } = useOrigin();
+  const { entries, nearest } = useSurroundings();
+  const spot = nearest?.selected.spot;
+  const spanMeters = getOverviewSpanMeters(entries);
   const mapRef = useRef(null);
 
   const durationMs = useReducedMotion() ? 0 : CAMERA_ANIMATION_MS;
   const homeRegion = useMemo(
-    () => getRegionAround(origin, spot ?? origin),
-    [origin, spot],
+    () => getRegionAround(origin, spot ?? origin, spanMeters),
+    [origin, spot, spanMeters],
   );
   const [region, setRegion] = useState(homeRegion);
 

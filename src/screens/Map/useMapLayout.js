@@ -39,11 +39,10 @@ export function useMapLayout() {
       () => ({ top: controlsHeight, bottom: collapsedHeight }),
       [controlsHeight, collapsedHeight],
     ),
-    buttonsStyle: {
-      bottom: collapsedHeight + ATTRIBUTION_HEIGHT,
-      flexDirection:
-        mapHeight < MIN_MAP_HEIGHT_FOR_STACKED_BUTTONS ? 'row' : 'column',
-    },
+    isCardClipped: cardHeight > collapsedHeight,
+    buttonsBottom: collapsedHeight + ATTRIBUTION_HEIGHT,
+    buttonsDirection:
+      mapHeight < MIN_MAP_HEIGHT_FOR_STACKED_BUTTONS ? 'row' : 'column',
     sheetProps: {
       collapsedHeight,
       expandedHeight: screenHeight - insets.top,
