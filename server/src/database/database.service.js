@@ -8,6 +8,8 @@ const TRANSACTION_POOL_SIZE = 5;
 
 // By default pg converts a DATE to midnight in the process's time zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, text => text);
+// It also sends a Date in that zone, and drops the seconds of a historical UTC offset.
+pg.defaults.parseInputDatesAsUTC = true;
 
 /** @typedef {{query: (statement: string | import('pg').QueryConfig, values?: unknown[]) => Promise<import('pg').QueryResult>}} Queryable */
 
