@@ -15,41 +15,34 @@ const MIN_DISTANCE_SAVING_METERS = 400;
  */
 
 /**
- * Finds the one spot to offer below `selected`.
- *
- * @param {import('./spotEntries').SpotEntry[]} candidates Nearest first, at any distance.
+ * @param {import('./spotEntries').SpotEntry[]} candidatesBeyondRadius Nearest first.
+ * @param {import('./spotEntries').SpotEntry | null} firstToOpen In the radius.
  * @returns {Alternative | null}
  */
-export function findAlternative(selected, candidates, radiusKm, nowMs) {
-  const openStatus = getOpenStatus(selected.spot, nowMs);
-  const candidatesInRadius = filterByRadius(candidates, radiusKm);
-  if (openStatus.state === 'open') {
-    return findAlternativeToOpenSpot(
-      selected,
-      openStatus,
-      candidatesInRadius,
-      nowMs,
-    );
+export function findAlternativeToClosedSpot(
+  selected,
+  candidatesBeyondRadius,
+  firstToOpen,
+  nowMs,
+) {
+  const nearestOpen = filterByRadius(
+    candidatesBeyondRadius,
+    RADIUS.WIDEST_KM,
+  ).find(({ spot }) => getOpenStatus(spot, nowMs).state === 'open');
+  if (nearestOpen) {
+    return { ...nearestOpen, reason: 'openNow' };
   }
-
-  // No candidate in the radius is open, or it would have been selected.
-  const nearestOpen = filterByRadius(candidates, RADIUS.WIDEST_KM)
-    .slice(candidatesInRadius.length)
-    .find(({ spot }) => getOpenStatus(spot, nowMs).state === 'open');
-  return (
-    addReason(nearestOpen, 'openNow') ??
-    addReason(
-      findFirstToOpen(
-        candidatesInRadius,
-        openStatus.opensAtMs ?? Infinity,
-        nowMs,
-      ),
-      'opensSooner',
-    )
-  );
+  return firstToOpen && firstToOpen !== selected
+    ? { ...firstToOpen, reason: 'opensSooner' }
+    : null;
 }
 
-function findAlternativeToOpenSpot(selected, openStatus, candidates, nowMs) {
+/**
+ * @param {import('./spotEntries').SpotEntry[]} candidates In the radius, nearest first.
+ * @returns {Alternative | null}
+ */
+export function findAlternativeToOpenSpot(selected, candidates, nowMs) {
+  const openStatus = getOpenStatus(selected.spot, nowMs);
   const isClosing =
     getClosingWarning(openStatus, selected.distanceMeters, nowMs) !== null;
   const hasUnknownHours = entry => entry.spot.hours.length === 0;
@@ -79,7 +72,7 @@ function findAlternativeToOpenSpot(selected, openStatus, candidates, nowMs) {
   for (const { reason, isApplicable, matches } of rules) {
     const entry = isApplicable && candidates.find(matches);
     if (entry) {
-      return addReason(entry, reason);
+      return { ...entry, reason };
     }
   }
   return null;
@@ -94,25 +87,7 @@ function isOpenWithoutWarning({ spot, distanceMeters }, nowMs) {
   );
 }
 
-/** Of the candidates that open first, and before `limitMs`, returns the nearest. */
-function findFirstToOpen(candidates, limitMs, nowMs) {
-  let firstEntry = null;
-  let firstOpensAtMs = limitMs;
-  for (const entry of candidates) {
-    const { opensAtMs } = getOpenStatus(entry.spot, nowMs);
-    if (opensAtMs !== null && opensAtMs < firstOpensAtMs) {
-      firstEntry = entry;
-      firstOpensAtMs = opensAtMs;
-    }
-  }
-  return firstEntry;
-}
-
 function isNight(nowMs) {
   const hour = toJapanTime(nowMs).hour();
   return hour >= NIGHT_START_HOUR || hour < NIGHT_END_HOUR;
-}
-
-function addReason(entry, reason) {
-  return entry ? { ...entry, reason } : null;
 }

@@ -1,5 +1,8 @@
 import { RADIUS } from '../config/constants';
-import { findAlternative } from './alternativeSpot';
+import {
+  findAlternativeToClosedSpot,
+  findAlternativeToOpenSpot,
+} from './alternativeSpot';
 import { matchesAttributeFilters, matchesOpenNowFilter } from './filters';
 import { getOpenStatus } from './openingHours';
 import { filterByRadius } from './spotEntries';
@@ -27,19 +30,43 @@ export function findNearestSpot(entries, { filters, radiusKm, nowMs }) {
   );
   const candidatesInRadius = filterByRadius(candidates, radiusKm);
   const isBeyondRadius = candidatesInRadius.length === 0;
+  const { nearestOpen, firstToOpen } = scanOpenStatuses(
+    candidatesInRadius,
+    nowMs,
+  );
   const selected = isBeyondRadius
     ? filterByRadius(candidates, RADIUS.FALLBACK_KM).find(({ spot }) =>
         matchesOpenNowFilter(spot, filters, nowMs),
       )
-    : (candidatesInRadius.find(
-        ({ spot }) => getOpenStatus(spot, nowMs).state === 'open',
-      ) ?? candidatesInRadius[0]);
+    : (nearestOpen ?? candidatesInRadius[0]);
   if (!selected) {
     return null;
   }
-  return {
-    selected,
-    isBeyondRadius,
-    alternative: findAlternative(selected, candidates, radiusKm, nowMs),
-  };
+  const alternative =
+    getOpenStatus(selected.spot, nowMs).state === 'open'
+      ? findAlternativeToOpenSpot(selected, candidatesInRadius, nowMs)
+      : findAlternativeToClosedSpot(
+          selected,
+          candidates.slice(candidatesInRadius.length),
+          firstToOpen,
+          nowMs,
+        );
+  return { selected, isBeyondRadius, alternative };
+}
+
+/** Finds the nearest open entry or, in the same pass, the nearest of those that open first. */
+function scanOpenStatuses(entries, nowMs) {
+  let firstToOpen = null;
+  let firstOpensAtMs = Infinity;
+  for (const entry of entries) {
+    const { state, opensAtMs } = getOpenStatus(entry.spot, nowMs);
+    if (state === 'open') {
+      return { nearestOpen: entry, firstToOpen: null };
+    }
+    if (opensAtMs !== null && opensAtMs < firstOpensAtMs) {
+      firstToOpen = entry;
+      firstOpensAtMs = opensAtMs;
+    }
+  }
+  return { nearestOpen: null, firstToOpen };
 }
