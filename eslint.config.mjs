@@ -167,7 +167,7 @@ export default defineConfig(
     languageOptions: { globals: globals.jest },
   },
   {
-    files: ['{dev/preview,e2e}/**/*.{js,jsx,mjs}'],
+    files: ['{bench/page,dev/preview,e2e}/**/*.{js,jsx,mjs}'],
     languageOptions: { globals: globals.browser },
   },
 );

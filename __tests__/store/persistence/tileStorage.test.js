@@ -1,4 +1,5 @@
 import sampleSpots from '../../../dev/data/sampleSpots.json';
+import { multiplySpots } from '../../../dev/samples/multiplySpots.mjs';
 import {
   downloadRequested,
   selectDownloads,
@@ -9,13 +10,7 @@ import { startStore } from '../../support/testStore';
 
 const OKUTAMA = { lat: 35.81, lng: 139.0 };
 
-/** Ten spots in the place of each sample, so that the densest tile is ten times as dense. */
-const spots = sampleSpots.flatMap(spot =>
-  Array.from({ length: 10 }, (_item, index) => ({
-    ...spot,
-    id: `${spot.id}-${index}`,
-  })),
-);
+const spots = multiplySpots(sampleSpots, 10);
 
 describe('with 25,000 spots saved', () => {
   test('stored JSON is under 32 MB, and each entry under 1 MB', async () => {
