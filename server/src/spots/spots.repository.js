@@ -34,14 +34,14 @@ export class SpotsRepository {
     return rows.map(row => row.tile_key);
   }
 
-  /** Returns a string that changes whenever a spot in one of `tileKeys` changes. */
-  async getTileSetVersion(tileKeys) {
+  /** Maps tile keys to versions. A tile's version changes whenever one of its spots does. */
+  async findTileVersions(tileKeys) {
     const { rows } = await this.database.query({
-      name: 'get-tile-set-version',
-      text: `SELECT string_agg(version::text, ',' ORDER BY tile_key) AS version
-             FROM tile_versions WHERE tile_key = ANY($1)`,
+      name: 'find-tile-versions',
+      text: 'SELECT tile_key, version FROM tile_versions WHERE tile_key = ANY($1)',
       values: [tileKeys],
+      rowMode: 'array',
     });
-    return rows[0].version;
+    return new Map(rows);
   }
 }

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import DataLoader from 'dataloader';
 import { LRUCache } from 'lru-cache';
 import { groupBy } from '../common/group-by.js';
 import { compressJson } from '../http/compressed-json.js';
@@ -17,6 +18,12 @@ export class SpotsService {
       response.gzipBytes.buffer.byteLength + cacheKey.length,
   });
 
+  /** The requests of one event loop iteration share one query. Nothing is kept between iterations. */
+  #versionLoader = new DataLoader(tileSets => this.#loadVersions(tileSets), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
+
   constructor(spotsRepository) {
     this.spotsRepository = spotsRepository;
   }
@@ -27,11 +34,11 @@ export class SpotsService {
    * @returns {Promise<import('../http/compressed-json.js').CompressedJson>}
    */
   async getSpotsResponse(tileKeys) {
-    const version = await this.spotsRepository.getTileSetVersion(tileKeys);
+    const version = await this.#versionLoader.load(tileKeys);
     const cacheKey = `${tileKeys}@${version}`;
     let response = this.#responseCache.get(cacheKey);
     if (!response) {
-      response = await compressJson({ tiles: await this.#loadTiles(tileKeys) });
+      response = await compressJson({ tiles: await this.loadTiles(tileKeys) });
       this.#responseCache.set(cacheKey, response);
     }
     return response;
@@ -43,7 +50,7 @@ export class SpotsService {
     });
   }
 
-  async #loadTiles(tileKeys) {
+  async loadTiles(tileKeys) {
     const spotsByTileKey = groupBy(
       await this.spotsRepository.findVisibleSpots(tileKeys),
       spot => spot.tileKey,
@@ -52,5 +59,14 @@ export class SpotsService {
       tileKey,
       spots: (spotsByTileKey.get(tileKey) ?? []).map(omitTileKey),
     }));
+  }
+
+  async #loadVersions(tileSets) {
+    const versionsByKey = await this.spotsRepository.findTileVersions(
+      tileSets.flat(),
+    );
+    return tileSets.map(tileKeys =>
+      tileKeys.map(tileKey => versionsByKey.get(tileKey)).join(),
+    );
   }
 }
