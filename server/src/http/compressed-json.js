@@ -11,8 +11,8 @@ const gunzip = promisify(zlib.gunzip);
 /** @typedef {{gzipBytes: Buffer, etag: string}} CompressedJson A response body that can be sent many times. */
 
 /** @returns {Promise<CompressedJson>} */
-export async function compressJson(value) {
-  const gzipBytes = await gzip(JSON.stringify(value));
+export async function compressJson(jsonText) {
+  const gzipBytes = await gzip(jsonText);
   const digest = createHash('sha1').update(gzipBytes).digest('base64url');
   return { gzipBytes, etag: `W/"${digest}"` };
 }

@@ -8,7 +8,8 @@ export const SPOT_COLUMNS = `
   outlet_evidence AS "outletEvidence", pc_friendly AS "pcFriendly", has_wifi AS "hasWifi",
   hours, holiday_hours AS "holidayHours", closed_days AS "closedDays", hours_note AS "hoursNote",
   source_name AS "sourceName", status, report_count AS "reportCount",
-  last_verified_at AS "lastVerifiedAt", updated_at AS "updatedAt"`;
+  last_verified_at AS "lastVerifiedAt",
+  to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "updatedAt"`;
 
 @Injectable()
 @Dependencies(DatabaseService)
@@ -17,14 +18,21 @@ export class SpotsRepository {
     this.database = database;
   }
 
-  /** Returns Spot objects with an additional `tileKey`. */
-  async findVisibleSpots(tileKeys) {
+  /** Returns the JSON text of a SpotsResponse. Parsing the rows here would take most of a request's time and memory. */
+  async findTilesJson(tileKeys) {
     const { rows } = await this.database.query(
-      `SELECT tile_key AS "tileKey", ${SPOT_COLUMNS}
-       FROM spots WHERE tile_key = ANY($1) AND status <> 'hidden' ORDER BY id`,
+      `SELECT json_build_object('tiles', json_agg(tile))::text AS json FROM (
+         SELECT requested_key AS "tileKey", ARRAY(
+           SELECT to_json(spot) FROM (
+             SELECT ${SPOT_COLUMNS} FROM spots
+             WHERE tile_key = requested_key AND status <> 'hidden' ORDER BY id
+           ) AS spot
+         ) AS spots
+         FROM unnest($1::text[]) AS requested_key
+       ) AS tile`,
       [tileKeys],
     );
-    return rows;
+    return rows[0].json;
   }
 
   async findVisibleTileKeys() {

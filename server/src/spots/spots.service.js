@@ -1,13 +1,13 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import DataLoader from 'dataloader';
 import { LRUCache } from 'lru-cache';
-import { groupBy } from '../common/group-by.js';
+import pLimit from 'p-limit';
 import { compressJson } from '../http/compressed-json.js';
 import { SpotsRepository } from './spots.repository.js';
 
-const RESPONSE_CACHE_BYTES = 48 * 1024 * 1024;
-
-const omitTileKey = ({ tileKey, ...spot }) => spot;
+const RESPONSE_CACHE_BYTES = 32 * 1024 * 1024;
+/** A response for a dense 10 km area takes several megabytes while it is built. */
+const MAX_CONCURRENT_BUILD_COUNT = 3;
 
 @Injectable()
 @Dependencies(SpotsRepository)
@@ -24,6 +24,8 @@ export class SpotsService {
     batchScheduleFn: setImmediate,
   });
 
+  #limitConcurrency = pLimit(MAX_CONCURRENT_BUILD_COUNT);
+
   constructor(spotsRepository) {
     this.spotsRepository = spotsRepository;
   }
@@ -34,31 +36,25 @@ export class SpotsService {
    * @returns {Promise<import('../http/compressed-json.js').CompressedJson>}
    */
   async getSpotsResponse(tileKeys) {
-    const version = await this.#versionLoader.load(tileKeys);
-    const cacheKey = `${tileKeys}@${version}`;
-    let response = this.#responseCache.get(cacheKey);
-    if (!response) {
-      response = await compressJson({ tiles: await this.loadTiles(tileKeys) });
-      this.#responseCache.set(cacheKey, response);
-    }
-    return response;
+    const cacheKey = `${tileKeys}@${await this.#versionLoader.load(tileKeys)}`;
+    return (
+      this.#responseCache.get(cacheKey) ??
+      this.#limitConcurrency(() => this.#buildResponse(tileKeys, cacheKey))
+    );
   }
 
   async getTilesResponse() {
-    return compressJson({
-      tileKeys: await this.spotsRepository.findVisibleTileKeys(),
-    });
+    const tileKeys = await this.spotsRepository.findVisibleTileKeys();
+    return compressJson(JSON.stringify({ tileKeys }));
   }
 
-  async loadTiles(tileKeys) {
-    const spotsByTileKey = groupBy(
-      await this.spotsRepository.findVisibleSpots(tileKeys),
-      spot => spot.tileKey,
-    );
-    return tileKeys.map(tileKey => ({
-      tileKey,
-      spots: (spotsByTileKey.get(tileKey) ?? []).map(omitTileKey),
-    }));
+  async #buildResponse(tileKeys, cacheKey) {
+    // An earlier request in the queue may have built it.
+    const response =
+      this.#responseCache.get(cacheKey) ??
+      (await compressJson(await this.spotsRepository.findTilesJson(tileKeys)));
+    this.#responseCache.set(cacheKey, response);
+    return response;
   }
 
   async #loadVersions(tileSets) {
