@@ -4,6 +4,9 @@ import { getJapanDay, getJapanDayIndex } from './japanTime';
 /** Two weeks, so that a store that opens weekly has a next opening after a public holiday. */
 const LOOKAHEAD_DAY_COUNT = 14;
 
+/** Spots share a few dozen times of day, and parsing them would be a quarter of the cost of a status. */
+const timesMsByText = {};
+
 /**
  * @typedef {object} OpenStatus
  * @property {'open' | 'closed' | 'unknown'} state
@@ -30,15 +33,13 @@ export function getOpenStatus(spot, nowMs) {
   const today = getJapanDay(getJapanDayIndex(nowMs));
   const mayDifferOnHoliday =
     today.isNewYear || (today.isPublicHoliday && spot.holidayHours === null);
-  const { startMs, endMs } = findCurrentOrNextPeriod(spot, nowMs);
-  return startMs !== null && startMs <= nowMs
-    ? { state: 'open', closesAtMs: endMs, opensAtMs: null, mayDifferOnHoliday }
-    : {
-        state: 'closed',
-        closesAtMs: null,
-        opensAtMs: startMs,
-        mayDifferOnHoliday,
-      };
+  const { isOpen, changesAtMs } = findNextStateChange(spot, nowMs);
+  return {
+    state: isOpen ? 'open' : 'closed',
+    closesAtMs: isOpen ? changesAtMs : null,
+    opensAtMs: isOpen ? null : changesAtMs,
+    mayDifferOnHoliday,
+  };
 }
 
 /** Returns the intervals that open on `weekday`, in order. */
@@ -66,37 +67,37 @@ export function hasUnverifiedHours(spot) {
 
 /** Converts "HH:MM" to milliseconds from the start of the day. */
 export function parseTimeOfDay(text) {
-  return Number(text.slice(0, 2)) * HOUR_MS + Number(text.slice(3)) * MINUTE_MS;
+  timesMsByText[text] ??=
+    Number(text.slice(0, 2)) * HOUR_MS + Number(text.slice(3)) * MINUTE_MS;
+  return timesMsByText[text];
 }
 
-/**
- * Finds the first run of adjoining intervals that ends after `nowMs`. `startMs` is null when there
- * is none, and `endMs` is null when the run continues past the lookahead.
- */
-function findCurrentOrNextPeriod(spot, nowMs) {
+/** Adjoining intervals merge. `changesAtMs` is null when the state lasts beyond the lookahead. */
+function findNextStateChange(spot, nowMs) {
   const todayIndex = getJapanDayIndex(nowMs);
-  let period = null;
+  let openUntilMs = null;
 
   // An interval belongs to the day on which it opens, so yesterday's can still be running.
   for (let dayOffset = -1; dayOffset <= LOOKAHEAD_DAY_COUNT; dayOffset += 1) {
     const day = getJapanDay(todayIndex + dayOffset);
-    if (period && period.endMs < day.startMs) {
-      return period;
+    if (openUntilMs !== null && openUntilMs < day.startMs) {
+      return { isOpen: true, changesAtMs: openUntilMs };
     }
     for (const interval of getDayIntervals(spot, day)) {
       const startMs = day.startMs + parseTimeOfDay(interval.open);
-      const endMs = day.startMs + parseTimeOfDay(interval.close);
-      if (period && period.endMs < startMs) {
-        return period;
+      if (startMs > (openUntilMs ?? nowMs)) {
+        return {
+          isOpen: openUntilMs !== null,
+          changesAtMs: openUntilMs ?? startMs,
+        };
       }
-      if (period) {
-        period.endMs = Math.max(period.endMs, endMs);
-      } else if (endMs > nowMs) {
-        period = { startMs, endMs };
+      const endMs = day.startMs + parseTimeOfDay(interval.close);
+      if (endMs > (openUntilMs ?? nowMs)) {
+        openUntilMs = endMs;
       }
     }
   }
-  return { startMs: period?.startMs ?? null, endMs: null };
+  return { isOpen: openUntilMs !== null, changesAtMs: null };
 }
 
 function getDayIntervals(spot, day) {
