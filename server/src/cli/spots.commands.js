@@ -18,7 +18,7 @@ export function addSpotsCommands(program) {
     .description('add and update spots from CSV or GeoJSON, in one transaction')
     .argument(
       '<files...>',
-      `CSV or GeoJSON files, at most ${MAX_INPUT_MEGABYTES} MB in total and ${MAX_CSV_MEGABYTES} MB a CSV`,
+      `CSV or GeoJSON files, plain or .gz, at most ${MAX_INPUT_MEGABYTES} MB in total and ${MAX_CSV_MEGABYTES} MB a CSV`,
     )
     .requiredOption(
       '--source <name>',

@@ -1,4 +1,5 @@
-import { readFile, stat } from 'node:fs/promises';
+import { stat } from 'node:fs/promises';
+import { readInputFile } from '../common/read-input-file.js';
 import { parseCsvRows } from './csv/parse-csv-rows.js';
 import { parseGeoJsonRecords } from './geojson/parse-geojson-records.js';
 import { ImportError } from './import-error.js';
@@ -15,14 +16,19 @@ export async function readSourceFiles(
   paths,
   { sourceName, encoding, today, summary, onProgress },
 ) {
-  await assertInputSize(paths);
+  await assertFileSizes(paths);
+  let byteCount = 0;
   let records = [];
   let csvRows = [];
   for (const path of paths) {
     onProgress(`Reading ${path}`);
-    const bytes = await readFile(path).catch(throwReadError);
+    const bytes = await readInputFile(path, MAX_INPUT_MEGABYTES * 1e6).catch(
+      error => throwReadError(path, error),
+    );
+    byteCount += bytes.length;
+    assertInputSize(path, byteCount);
     const text = decodeText(path, bytes, encoding);
-    if (/json$/i.test(path) || /^\s*\{/.test(text)) {
+    if (/json(\.gz)?$/i.test(path) || /^\s*\{/.test(text)) {
       records = records.concat(
         parseGeoJsonRecords(text, { path, sourceName, summary }),
       );
@@ -37,23 +43,32 @@ export async function readSourceFiles(
   return { records, csvRows };
 }
 
-function throwReadError(error) {
-  throw new ImportError(`Cannot read the file: ${error.message}.`);
+function throwReadError(path, error) {
+  throw new ImportError(
+    error.code === 'ERR_BUFFER_TOO_LARGE'
+      ? `${path} decompresses to more than ${MAX_INPUT_MEGABYTES} MB, the limit of one import.`
+      : `Cannot read ${path}: ${error.message}.`,
+  );
 }
 
-async function assertInputSize(paths) {
-  let megabytes = 0;
+async function assertFileSizes(paths) {
+  let byteCount = 0;
   for (const path of paths) {
-    const stats = await stat(path).catch(throwReadError);
+    const stats = await stat(path).catch(error => throwReadError(path, error));
     if (!stats.isFile()) {
       throw new ImportError(`${path} is not a regular file.`);
     }
-    megabytes += stats.size / 1e6;
-    if (megabytes > MAX_INPUT_MEGABYTES) {
-      throw new ImportError(
-        `${path} brings the input to ${Math.ceil(megabytes)} MB; the limit of one import is ${MAX_INPUT_MEGABYTES} MB.`,
-      );
-    }
+    byteCount += stats.size;
+    assertInputSize(path, byteCount);
+  }
+}
+
+function assertInputSize(lastPath, byteCount) {
+  const megabytes = Math.ceil(byteCount / 1e6);
+  if (megabytes > MAX_INPUT_MEGABYTES) {
+    throw new ImportError(
+      `${lastPath} brings the input to ${megabytes} MB; the limit of one import is ${MAX_INPUT_MEGABYTES} MB.`,
+    );
   }
 }
 

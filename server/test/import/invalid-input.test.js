@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { truncate } from 'node:fs/promises';
+import { gzipSync } from 'node:zlib';
+import { createCsv } from './support/source-files.js';
 import { setUpImporter } from './support/test-importer.js';
 
 const importer = setUpImporter();
@@ -123,12 +125,7 @@ describe('a warning', () => {
 });
 
 describe('an unusable file', () => {
-  const importPath = path =>
-    importer.service.importFiles([path], {
-      sourceName: 'survey',
-      encoding: 'utf-8',
-      onProgress: () => {},
-    });
+  const { importPath } = importer;
 
   it.each([
     [201, 'the limit of one import is 200 MB'],
@@ -150,5 +147,29 @@ describe('an unusable file', () => {
     ['{"type": "Feature"}', 'is not a GeoJSON FeatureCollection'],
   ])('is named when its content is %s', async (text, expectedMessage) => {
     await expect(importer.importContent(text)).rejects.toThrow(expectedMessage);
+  });
+});
+
+describe('a .gz file', () => {
+  const importGzip = async bytes =>
+    importer.importPath(await importer.writeFile(bytes, '.gz'));
+
+  it('is decompressed', async () => {
+    await importGzip(gzipSync(createCsv({ name: '喫茶さくら' })));
+    expect((await importer.getOnlySpot()).name).toBe('喫茶さくら');
+  });
+
+  it('is refused when it decompresses past the limit', async () => {
+    const members = Array(201).fill(gzipSync(Buffer.alloc(1e6)));
+    await expect(importGzip(Buffer.concat(members))).rejects.toThrow(
+      'decompresses to more than 200 MB',
+    );
+  });
+
+  it('is named when it is truncated', async () => {
+    const bytes = gzipSync(createCsv({})).subarray(0, 40);
+    await expect(importGzip(bytes)).rejects.toThrow(
+      /Cannot read .*\.gz: unexpected end of file/,
+    );
   });
 });

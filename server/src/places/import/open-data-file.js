@@ -1,9 +1,9 @@
-import { readFile, stat } from 'node:fs/promises';
-import { gunzipSync } from 'node:zlib';
+import { stat } from 'node:fs/promises';
 import Papa from 'papaparse';
 import { z } from 'zod';
 import { JAPAN_BOUNDS } from '../../common/geometry.js';
 import { OperatorError } from '../../common/operator-error.js';
+import { readInputFile } from '../../common/read-input-file.js';
 
 const MAX_FILE_MEBIBYTES = 200;
 const MAX_FILE_BYTES = MAX_FILE_MEBIBYTES * 1024 * 1024;
@@ -18,12 +18,8 @@ async function readText(path) {
     if ((await stat(path)).size > MAX_FILE_BYTES) {
       throw new Error(`it is larger than ${MAX_FILE_MEBIBYTES} MiB`);
     }
-    const bytes = await readFile(path);
-    return new TextDecoder('utf-8', { fatal: true }).decode(
-      path.endsWith('.gz')
-        ? gunzipSync(bytes, { maxOutputLength: MAX_FILE_BYTES })
-        : bytes,
-    );
+    const bytes = await readInputFile(path, MAX_FILE_BYTES);
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (error) {
     throw new OperatorError(`Cannot read ${path}: ${error.message}.`, {
       cause: error,

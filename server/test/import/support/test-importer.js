@@ -25,19 +25,21 @@ export function setUpImporter() {
   const importer = {
     testApp: null,
     service: null,
-    async writeFile(content) {
-      const filePath = path.join(directory, `input-${++fileCount}`);
+    async writeFile(content, extension = '') {
+      const filePath = path.join(directory, `input-${++fileCount}${extension}`);
       await writeFile(filePath, content);
       return filePath;
     },
-    async importContent(content, options) {
-      return importer.service.importFiles([await importer.writeFile(content)], {
+    importPath(filePath, options) {
+      return importer.service.importFiles([filePath], {
         sourceName: 'survey',
         encoding: 'utf-8',
         onProgress: () => {},
         ...options,
       });
     },
+    importContent: async (content, options) =>
+      importer.importPath(await importer.writeFile(content), options),
     importCsv: (...rows) => importer.importContent(createCsv(...rows)),
     importOsm: (...features) =>
       importer.importContent(createOsm(...features), {
