@@ -91,6 +91,18 @@ test('reports the region in which the camera settles', () => {
   });
 });
 
+test('reports a positive width for a region that crosses the antimeridian', () => {
+  renderReadyMap();
+  // From 120° E to 170° W.
+  emitSettledRegion({ lat: 35, lng: 155, latDelta: 50, lngDelta: -170 - 120 });
+  expect(props.onRegionChange).toHaveBeenLastCalledWith({
+    lat: 35,
+    lng: 155,
+    latDelta: 50,
+    lngDelta: 70,
+  });
+});
+
 test('reports each drag once', () => {
   renderReadyMap();
   const dragEvents = ['touchStart', 'panDrag', 'panDrag', 'panDrag'];

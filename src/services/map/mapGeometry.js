@@ -19,7 +19,11 @@ export function convertFromNativeRegion(region) {
     lat: region.latitude,
     lng: region.longitude,
     latDelta: region.latitudeDelta,
-    lngDelta: region.longitudeDelta,
+    // Android subtracts the west edge from the east edge, which is negative across the antimeridian.
+    lngDelta:
+      region.longitudeDelta < 0
+        ? region.longitudeDelta + 360
+        : region.longitudeDelta,
   };
 }
 
