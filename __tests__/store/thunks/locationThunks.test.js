@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../../src/config/constants';
+import { DAY_MS, MINUTE_MS } from '../../../src/config/constants';
 import {
   selectIsOriginApproximate,
   selectLocationNotice,
@@ -139,6 +139,17 @@ test('refreshes the position when it is 2 minutes old', async () => {
   expect(location.getPosition).toHaveBeenCalledTimes(2);
 });
 
+test.each([5, 59_000])(
+  'refreshes a position from %i ms past the minute before it is 2 minutes old',
+  async offsetMs => {
+    jest.setSystemTime(Date.now() + offsetMs);
+    await startStore(device);
+    await jest.advanceTimersByTimeAsync(2 * MINUTE_MS);
+
+    expect(location.getPosition).toHaveBeenCalledTimes(2);
+  },
+);
+
 test('a permission check that ends in the background defers its fix to the resume', async () => {
   location.checkPermission.mockImplementationOnce(resolveAfter(100, 'precise'));
   const app = await startStore(device);
@@ -157,6 +168,31 @@ test('outside Japan, shows the notice and still searches an area', async () => {
 
   await app.dispatch(mapAreaSelected(SHIBUYA));
   expect(app.select(selectNearest).selected.distanceMeters).toBeCloseTo(280);
+});
+
+describe('when the last position is abroad and GPS does not answer', () => {
+  let app;
+  beforeEach(async () => {
+    location.getPosition.mockResolvedValue(BUSAN);
+    app = await startStore(device);
+    await app.setForeground(false);
+    jest.setSystemTime(Date.now() + DAY_MS);
+    location.getPosition.mockImplementation(createPendingPromise);
+  });
+
+  test.each([
+    ['launch', async () => (app = await app.restartApp())],
+    ['resume', () => app.setForeground(true)],
+  ])(
+    'a %s does not repeat the outside-Japan notice',
+    async (_name, openApp) => {
+      await openApp();
+      expect(app.select(selectLocationNotice)).toBeNull();
+
+      await jest.advanceTimersByTimeAsync(10_000);
+      expect(app.select(selectLocationNotice)).toBe('locationOff');
+    },
+  );
 });
 
 test('measures from a searched area across position refreshes, until recentre', async () => {

@@ -1,5 +1,7 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { isInJapan } from '../../domain/japanBoundary';
 import { localDataCleared, userDataLoaded } from '../actions';
+import { appBackgrounded } from './deviceSlice';
 
 const isGranted = permission =>
   permission === 'precise' || permission === 'approximate';
@@ -49,6 +51,13 @@ export const locationSlice = createSlice({
       })
       .addCase(localDataCleared, state => {
         state.position = null;
+      })
+      // A position abroad is no fallback: the user may next open the app on arrival in Japan.
+      .addMatcher(isAnyOf(userDataLoaded, appBackgrounded), state => {
+        if (state.position && !isInJapan(state.position)) {
+          state.position = null;
+          state.lastAttemptAtMs = null;
+        }
       }),
   selectors: {
     selectPosition: state => state.position,

@@ -1,4 +1,4 @@
-import { LOCATION } from '../../config/constants';
+import { LOCATION, MINUTE_MS } from '../../config/constants';
 import { isExpired } from '../../domain/expiry';
 import { selectIsActive } from '../selectors/appSelectors';
 import { searchedAreaCleared } from '../slices/areaSlice';
@@ -24,7 +24,7 @@ export const refreshPosition =
       return;
     }
     dispatch(locatingStarted(clock.getNowMs()));
-    // Android's provider ignores its timeout option. A fix that arrives after this timer is still used.
+    // The request continues after this timer, and a fix that arrives later is still used.
     const timeoutId = setTimeout(
       () => dispatch(locatingFailed()),
       LOCATION.TIMEOUT_MS,
@@ -38,13 +38,18 @@ export const refreshPosition =
     }
   };
 
+/** The age counts from the start of the attempt's minute, because the next check is a minute later. */
 export const refreshPositionIfExpired =
   () =>
   (dispatch, getState, { clock }) => {
     const { lastAttemptAtMs } = getState().location;
     if (
       lastAttemptAtMs === null ||
-      isExpired(lastAttemptAtMs, LOCATION.MAX_POSITION_AGE_MS, clock.getNowMs())
+      isExpired(
+        Math.floor(lastAttemptAtMs / MINUTE_MS) * MINUTE_MS,
+        LOCATION.MAX_POSITION_AGE_MS,
+        clock.getNowMs(),
+      )
     ) {
       dispatch(refreshPosition());
     }
