@@ -3,9 +3,15 @@ import { NativeModules } from 'react-native';
 // The native module is mocked, so that AsyncStorage's own argument checks run.
 const storedValues = new Map();
 const INVALID_KEY_ERROR = { message: 'Invalid key' };
+const UNREADABLE_KEY = 'unreadable';
 NativeModules.RNCAsyncStorage = {
   multiGet: (keys, callback) =>
-    callback(null, keys.map(key => [key, storedValues.get(key)]).reverse()),
+    keys.includes(UNREADABLE_KEY)
+      ? callback({ message: 'Failed to read storage file.' })
+      : callback(
+          null,
+          keys.map(key => [key, storedValues.get(key)]),
+        ),
   multiSet(entries, callback) {
     entries.forEach(([key, value]) => storedValues.set(key, value));
     callback();
@@ -22,16 +28,18 @@ const storage = createStorageService();
 
 afterEach(() => storedValues.clear());
 
-test('returns values in the order of the keys, with null for a missing key', async () => {
-  await storage.setItems([
-    ['a', '1'],
-    ['b', '2'],
-  ]);
-  expect(await storage.getItems(['b', 'a', 'missing'])).toEqual([
-    '2',
-    '1',
-    null,
-  ]);
+test('returns null for a missing key', async () => {
+  expect(await storage.getItem('missing')).toBeNull();
+});
+
+test('an unreadable key does not fail a concurrent read', async () => {
+  await storage.setItems([['a', '1']]);
+  expect(
+    await Promise.allSettled([
+      storage.getItem(UNREADABLE_KEY),
+      storage.getItem('a'),
+    ]),
+  ).toMatchObject([{ status: 'rejected' }, { value: '1' }]);
 });
 
 test('removes only the given keys', async () => {
@@ -43,19 +51,12 @@ test('removes only the given keys', async () => {
   expect(await storage.getAllKeys()).toEqual(['b']);
 });
 
-test.each([
-  ['getItems', []],
-  ['setItems', undefined],
-  ['removeItems', undefined],
-])('%s accepts an empty array', async (methodName, expectedResult) => {
-  await expect(storage[methodName]([])).resolves.toEqual(expectedResult);
-});
-
-test('reads 5,001 keys', async () => {
-  const keys = Array.from({ length: 5001 }, (_, index) => `key-${index}`);
-  await storage.setItems(keys.map(key => [key, key]));
-  expect(await storage.getItems(keys)).toEqual(keys);
-});
+test.each(['setItems', 'removeItems'])(
+  '%s accepts an empty array',
+  async methodName => {
+    await expect(storage[methodName]([])).resolves.toBeUndefined();
+  },
+);
 
 test('rejects a failed write with an Error', async () => {
   jest

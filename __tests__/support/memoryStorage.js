@@ -3,7 +3,7 @@ export function createMemoryStorage() {
   const entries = new Map();
   return {
     entries,
-    getItems: async keys => keys.map(key => entries.get(key) ?? null),
+    getItem: async key => entries.get(key) ?? null,
     setItems: async pairs =>
       pairs.forEach(([key, value]) => entries.set(key, value)),
     removeItems: async keys => keys.forEach(key => entries.delete(key)),

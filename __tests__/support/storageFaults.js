@@ -2,12 +2,12 @@
 
 /** Fails each read of a key that starts with `keyPrefix`. Returns a mock that can be restored. */
 export function failReads(storage, keyPrefix = '') {
-  const { getItems } = storage;
-  return jest.spyOn(storage, 'getItems').mockImplementation(async keys => {
-    if (keys.some(key => key.startsWith(keyPrefix))) {
+  const { getItem } = storage;
+  return jest.spyOn(storage, 'getItem').mockImplementation(async key => {
+    if (key.startsWith(keyPrefix)) {
       throw new Error('SQLITE_IOERR');
     }
-    return getItems(keys);
+    return getItem(key);
   });
 }
 

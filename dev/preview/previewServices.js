@@ -19,7 +19,7 @@ export function createPreviewServices(parameters) {
       adapter: isOffline ? rejectRequest : undefined,
     }),
     storage: {
-      getItems: async keys => keys.map(key => localStorage.getItem(key)),
+      getItem: async key => localStorage.getItem(key),
       setItems: async entries =>
         entries.forEach(([key, value]) => localStorage.setItem(key, value)),
       removeItems: async keys =>

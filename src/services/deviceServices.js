@@ -11,7 +11,7 @@ import { createStorageService } from './storageService';
 
 /**
  * @typedef {object} StorageService
- * @property {(keys: string[]) => Promise<(string|null)[]>} getItems In the order of `keys`.
+ * @property {(key: string) => Promise<string|null>} getItem
  * @property {(entries: [string, string][]) => Promise<void>} setItems
  * @property {(keys: string[]) => Promise<void>} removeItems
  * @property {() => Promise<string[]>} getAllKeys

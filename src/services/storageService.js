@@ -1,21 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-/** multiGet deduplicates its keys in quadratic time on the JS thread. */
-const READ_BATCH_SIZE = 250;
-
 /** @returns {import('./deviceServices').StorageService} */
 export function createStorageService() {
   return {
-    async getItems(keys) {
-      const values = [];
-      for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
-        const entries = await AsyncStorage.multiGet(
-          keys.slice(start, start + READ_BATCH_SIZE),
-        );
-        values.push(...entries.map(([, value]) => value ?? null));
-      }
-      return values;
-    },
+    // multiGet merges all concurrent calls, so one unreadable key would reject each of them.
+    getItem: key => AsyncStorage.getItem(key),
 
     // AsyncStorage treats an empty array as an error in both write methods.
     async setItems(entries) {

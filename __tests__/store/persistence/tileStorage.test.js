@@ -38,12 +38,12 @@ describe('with 25,000 spots saved', () => {
     'launch in %s reads the same entries as with nothing saved',
     async (_name, position) => {
       const device = createTestDevice({ spots, position });
-      const getItems = jest.spyOn(device.services.storage, 'getItems');
-      const getReadKeys = () => getItems.mock.calls.flat(2).sort();
+      const getItem = jest.spyOn(device.services.storage, 'getItem');
+      const getReadKeys = () => getItem.mock.calls.flat().sort();
       const firstApp = await startStore(device);
       const expectedKeys = getReadKeys();
       await firstApp.dispatch(downloadRequested());
-      getItems.mockClear();
+      getItem.mockClear();
       const app = await firstApp.restartApp();
 
       expect(app.getCardSpotId()).not.toBeNull();

@@ -78,7 +78,7 @@ test('keeps a tile that is downloaded while eviction reads the cache', async () 
   await writeTiles(storage, [
     { tileKey: getTileKey(distantSpot), spots: [], fetchedAt: '2026-01-01' },
   ]);
-  delayCalls(storage, 'getItems', 1000);
+  delayCalls(storage, 'getItem', 1000);
   await overflowCache();
   await app.dispatch(downloadRequested());
   await jest.advanceTimersByTimeAsync(1000);

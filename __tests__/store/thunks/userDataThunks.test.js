@@ -118,14 +118,21 @@ describe('unreadable storage', () => {
     expect(app.getCardSpotId()).toBe(spot.id);
   });
 
+  test('one unreadable tile leaves the other tiles usable', async () => {
+    failReads(storage, `kokoden/tile/${getTileKey(spot)}`);
+    app = await app.restartApp();
+
+    expect(app.getCardSpotId()).toBe(spotInNextTile.id);
+  });
+
   test('edits report their failure and overwrite nothing', async () => {
-    const getItems = failReads(storage);
+    const getItem = failReads(storage);
     app = await app.restartApp();
     await app.dispatch(toggleFavourite(distantSpot));
     await app.dispatch(submitReport(distantSpot, REPORT_FORM));
     expect(app.getToastNames()).toEqual(['saveFailed', 'reportNotStored']);
 
-    getItems.mockRestore();
+    getItem.mockRestore();
     app = await app.restartApp();
     expect(getUserData()).toEqual(SAVED_DATA);
   });

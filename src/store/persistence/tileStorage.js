@@ -4,15 +4,21 @@ import { parseEntry, serializeEntry } from './entryFormat';
 
 const toStorageKey = tileKey => `${STORAGE_KEYS.TILE_PREFIX}${tileKey}`;
 
-/** A cache entry that cannot be read is a cache miss. */
-async function readCacheEntries(storage, storageKeys, isValid) {
-  const texts = await storage.getItems(storageKeys).catch(() => []);
-  return texts.map(text => parseEntry(text).data).filter(isValid);
+/** An entry that is invalid or cannot be read is a cache miss: null. */
+async function readCacheEntry(storage, storageKey, isValid) {
+  const text = await storage.getItem(storageKey).catch(() => null);
+  const { data } = parseEntry(text);
+  return isValid(data) ? data : null;
 }
 
 /** @returns {Promise<import('../../domain/tiles').CachedTile[]>} Those of `tileKeys` that are stored and intact. */
-export function readTiles(storage, tileKeys) {
-  return readCacheEntries(storage, tileKeys.map(toStorageKey), isCachedTile);
+export async function readTiles(storage, tileKeys) {
+  const tiles = await Promise.all(
+    tileKeys.map(tileKey =>
+      readCacheEntry(storage, toStorageKey(tileKey), isCachedTile),
+    ),
+  );
+  return tiles.filter(Boolean);
 }
 
 export function writeTiles(storage, tiles) {
@@ -32,13 +38,8 @@ export async function listStoredTileKeys(storage) {
     .map(storageKey => storageKey.slice(STORAGE_KEYS.TILE_PREFIX.length));
 }
 
-export async function readTileList(storage) {
-  const [tileList = null] = await readCacheEntries(
-    storage,
-    [STORAGE_KEYS.TILE_LIST],
-    isTileList,
-  );
-  return tileList;
+export function readTileList(storage) {
+  return readCacheEntry(storage, STORAGE_KEYS.TILE_LIST, isTileList);
 }
 
 export function writeTileList(storage, tileList) {

@@ -13,7 +13,7 @@ import { refreshPosition } from './locationThunks';
 async function readEntry(storage, name) {
   const { storageKey, parse } = USER_DATA_ENTRIES[name];
   try {
-    const [text] = await storage.getItems([storageKey]);
+    const text = await storage.getItem(storageKey);
     const { data, isNewerVersion } = parseEntry(text);
     return { name, value: parse(data), isUnreadable: isNewerVersion };
   } catch {
