@@ -1,5 +1,5 @@
 import geohash from 'ngeohash';
-import { METERS_PER_KM, TILE_CACHE } from '../config/constants';
+import { API, METERS_PER_KM, TILE_CACHE } from '../config/constants';
 import {
   getMetersPerLongitudeDegree,
   METERS_PER_LATITUDE_DEGREE,
@@ -56,6 +56,16 @@ export function getTileKeysAround(centreTileKey, radiusKm) {
     }
   }
   return tileKeys.sort();
+}
+
+/** Splits `tileKeys` into batches that each fit in one request. */
+export function splitIntoBatches(tileKeys) {
+  const batchSize = API.MAX_TILES_PER_REQUEST;
+  const batches = [];
+  for (let index = 0; index < tileKeys.length; index += batchSize) {
+    batches.push(tileKeys.slice(index, index + batchSize));
+  }
+  return batches;
 }
 
 /** True when a cached tile or tile list is missing or past its validity. */

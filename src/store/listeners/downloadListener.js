@@ -1,6 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { API } from '../../config/constants';
-import { needsFetch } from '../../domain/tiles';
+import { needsFetch, splitIntoBatches } from '../../domain/tiles';
 import { writeTiles } from '../persistence/tileStorage';
 import { selectIsActive } from '../selectors/appSelectors';
 import { selectFavouriteTileKeys } from '../selectors/tileSelectors';
@@ -56,20 +55,11 @@ async function downloadRemainingTiles({
   extra: services,
 }) {
   const { tileKeys, savedTileCount } = selectDownloads(getState()).unfinished;
-  for (
-    let index = savedTileCount;
-    index < tileKeys.length;
-    index += API.MAX_TILES_PER_REQUEST
-  ) {
+  for (const batchKeys of splitIntoBatches(tileKeys.slice(savedTileCount))) {
     if (!selectIsActive(getState())) {
       await condition(appForegrounded.match);
     }
-    const tiles = await pause(
-      requestTiles(
-        services,
-        tileKeys.slice(index, index + API.MAX_TILES_PER_REQUEST),
-      ),
-    );
+    const tiles = await pause(requestTiles(services, batchKeys));
     await pause(writeTiles(services.storage, tiles));
     dispatch(batchDownloaded(tiles));
   }

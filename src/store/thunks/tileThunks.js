@@ -1,5 +1,8 @@
-import { API } from '../../config/constants';
-import { getKnownEmptyTiles, keepNewestTiles } from '../../domain/tiles';
+import {
+  getKnownEmptyTiles,
+  keepNewestTiles,
+  splitIntoBatches,
+} from '../../domain/tiles';
 import {
   readTileList,
   readTiles,
@@ -59,25 +62,15 @@ export const loadTiles =
           clock.getNowMs(),
         ),
     );
-    const requests = [];
-    for (
-      let index = 0;
-      index < keysToFetch.length;
-      index += API.MAX_TILES_PER_REQUEST
-    ) {
-      const batchKeys = keysToFetch.slice(
-        index,
-        index + API.MAX_TILES_PER_REQUEST,
-      );
-      requests.push(
+    await Promise.all(
+      splitIntoBatches(keysToFetch).map(batchKeys =>
         dispatch(
           trackRequest(batchKeys, isForced, requestId =>
             dispatch(fetchTiles(batchKeys, requestId)),
           ),
         ),
-      );
-    }
-    await Promise.all(requests);
+      ),
+    );
   };
 
 /** @param {LoadOptions} options */
