@@ -128,7 +128,7 @@ export const selectFavouriteTileKeys = createSelector(
     [...new Set(favourites.map(({ snapshot }) => getTileKey(snapshot)))].sort(),
 );
 
-export const selectDownloadedTileKeys = createSelector(
+const selectDownloadedTileKeys = createSelector(
   [selectDownloads],
   ({ completed, unfinished }) =>
     [completed, unfinished].flatMap(download => download?.tileKeys ?? []),
