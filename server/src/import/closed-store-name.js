@@ -1,7 +1,9 @@
 import { DISTANT_PAST } from './dates.js';
 import { normalizeLine } from './text.js';
 
-const CLOSED = '(?:閉店|閉業|廃業|休業中)(?!予定)(?:済み?|しました)?';
+// Without a prefix or suffix, 休業 must be a whole label: 日曜休業 and 休業日 describe closed days.
+const SUSPENDED = String.raw`(?:臨時|一時|長期)休[業止]中?|休[業止]中|(?<=[(【[※])休[業止](?=[)】\]]|$)`;
+const CLOSED = `(?:閉店|閉業|廃業|${SUSPENDED})(?!予定|あり)(?:済み?|しました)?`;
 const CLOSED_LABEL = new RegExp(
   String.raw`[(【[][^(【[)】\]]*${CLOSED}[)】\]]|※?${CLOSED}`,
 );

@@ -8,6 +8,10 @@ describe('a name that labels its store as closed', () => {
     '【閉店】喫茶さくら',
     '喫茶さくら（改装のため休業中）',
     '喫茶さくら ※閉店しました',
+    '【休業】喫茶さくら',
+    '【臨時休業】喫茶さくら',
+    '喫茶さくら（営業休止中）',
+    '喫茶さくら ※一時休業',
   ])('removes the spot when a CSV has %s', async name => {
     await importer.importCsv({ name: '喫茶さくら' });
     await importer.importCsv({ name });
@@ -25,8 +29,13 @@ describe('a name that labels its store as closed', () => {
     expect(await importer.getSpots()).toEqual([]);
   });
 
-  it('keeps a store whose closure is only planned', async () => {
-    await importer.importCsv({ name: '喫茶さくら(3月閉店予定)' });
-    expect((await importer.getOnlySpot()).name).toBe('喫茶さくら(3月閉店予定)');
+  it.each([
+    '喫茶さくら(3月閉店予定)',
+    '喫茶さくら(日曜休業)',
+    '喫茶さくら ※臨時休業あり',
+  ])('is not recognized in %s', async name => {
+    await importer.importCsv({ name });
+
+    expect((await importer.getOnlySpot()).name).toBe(name);
   });
 });
