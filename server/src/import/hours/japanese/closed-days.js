@@ -15,6 +15,8 @@ import {
 const NO_CLOSURE_TEXT =
   /^[\p{Dash}ー]$|(?<=^|\s)(?:特に)?(?:なし|無し?|ありません|毎日営業|none)(?=$|[\s(（])/giu;
 
+// The store has closed days, but the text has no name for them: あり, or numbers such as 0,6.
+const UNNAMED_DAYS_TEXT = /^(?:定休日?\s?)?(?:あり|有り?)$|^[\p{Nd},、・]+$/u;
 const ITEM_START = '(?<= ^ | boundary | space)';
 const ITEM_TOKEN = '((?! boundary | space) .)';
 const QUALIFIER = '(holidayCondition | possibility | business | except)';
@@ -109,6 +111,7 @@ export function parseClosedDays(text) {
     note: isPlain ? null : text,
     invalidatesHours:
       impliesSaturday ||
+      UNNAMED_DAYS_TEXT.test(text) ||
       isUndatedClosure(tokens) ||
       matchesPattern(otherTokens, UNSUPPORTED) ||
       matchesPattern(tokens, PARTIAL_CLOSURE) ||
