@@ -86,9 +86,7 @@ export class ImportService {
           records.length === snapshot.records.length &&
           sqlSpotIds.length === 0
         ) {
-          throw new ImportError(
-            `No source has the name ${quoteValue(sourceName)}. spots:stats lists the sources.`,
-          );
+          throw createUnknownSourceError(sourceName, snapshot.records);
         }
         // A derived spot that has no record is removed.
         const derivedFieldsById = new Map([
@@ -122,6 +120,14 @@ export class ImportService {
       },
     );
   }
+}
+
+function createUnknownSourceError(sourceName, records) {
+  const knownNames = new Set(records.map(record => record.sourceName));
+  const nameList = [...knownNames].sort().map(quoteValue).join(', ');
+  return new ImportError(
+    `No source has the name ${quoteValue(sourceName)}. Imported sources: ${nameList || 'none'}.`,
+  );
 }
 
 function createContext(options) {

@@ -119,6 +119,24 @@ describe('plain SQL', () => {
   });
 });
 
+describe("the operator's verification date", () => {
+  it.each([
+    ['is cleared', 'the hours', { opening_hours: '07:00-23:00' }, null],
+    ['stays', 'another field', { internet_access: 'no' }, '2026-04-01'],
+  ])(
+    '%s when an undated source changes %s',
+    async (_outcome, _description, changedTags, expectedDate) => {
+      const tags = { opening_hours: '07:00-22:00' };
+      await importer.importOsm(tags);
+      await importer.runSql("UPDATE spots SET last_verified_at = '2026-04-01'");
+
+      const spot = await importOsmSpot({ ...tags, ...changedTags });
+
+      expect(spot.lastVerifiedAt).toBe(expectedDate);
+    },
+  );
+});
+
 describe('a spot removed by id', () => {
   it.each([
     ['its source is refreshed', () => importer.importOsm({ lat: getLat(20) })],
@@ -180,9 +198,12 @@ describe('removing a source', () => {
     expect((await importer.getOnlySpot()).id).toBe(id);
   });
 
-  it('fails for an unknown name', async () => {
+  it('lists the imported sources when the name is unknown', async () => {
+    await importer.importCsv({});
+    await importer.importOsm({});
+
     await expect(importer.service.removeSource('missing')).rejects.toThrow(
-      'No source has the name "missing"',
+      'No source has the name "missing". Imported sources: "OpenStreetMap", "survey".',
     );
   });
 });

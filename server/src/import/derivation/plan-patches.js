@@ -73,8 +73,11 @@ function planCorrection(spot, { origin, fields }, summary) {
     !canAssignDate(spot, patch.lastVerifiedAt, true)
   ) {
     delete patch.lastVerifiedAt;
+    const comparedDateName = spot.newestReportAt
+      ? "the spot's newest report"
+      : `the current date of the ${spot.status} spot`;
     summary.warnings.push(
-      `${origin}: ignored lastVerifiedAt, which is not later than the spot's newest report. spots:verify resets the spot at once.`,
+      `${origin}: ignored lastVerifiedAt, which is not later than ${comparedDateName}. spots:verify resets the spot at once.`,
     );
   }
   if (Object.keys(patch).length > 0) {
@@ -120,7 +123,13 @@ function createRefreshPatch(spot, { previousFields, fields, isCsv }) {
   const isNewDate =
     date !== previousFields.lastVerifiedAt &&
     (!hasOwnDate || isLater(date, spot.lastVerifiedAt));
-  if (isNewDate && canAssignDate(spot, date, isCsv)) {
+  // The operator's verification does not cover hours that a source supplies afterwards.
+  const replacesVerifiedHours =
+    'hours' in patch && isLater(spot.lastVerifiedAt, date);
+  if (
+    (isNewDate || replacesVerifiedHours) &&
+    canAssignDate(spot, date, isCsv)
+  ) {
     patch.lastVerifiedAt = date;
   }
   return { patch, keptFieldNames };
