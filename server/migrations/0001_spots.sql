@@ -57,6 +57,7 @@ CREATE TABLE spots (
   closed_days jsonb NOT NULL DEFAULT '{"weekdays": [], "irregular": false, "note": null}' CHECK (
     closed_days @? 'strict $ ? (@.weekdays.type() == "array" && @.irregular.type() == "boolean"
       && (@.note.type() == "string" || @.note.type() == "null"))'
+    AND closed_days -> 'weekdays' <@ '[0, 1, 2, 3, 4, 5, 6]'
   ),
   hours_note text,
   source_name text NOT NULL,

@@ -63,6 +63,14 @@ describe('the spots table', () => {
       'closed days without weekdays',
       { closed_days: { irregular: true, note: null } },
     ],
+    [
+      'the closed weekday 7',
+      { closed_days: { weekdays: [7], irregular: false, note: null } },
+    ],
+    [
+      'a closed weekday that is not a number',
+      { closed_days: { weekdays: ['3'], irregular: false, note: null } },
+    ],
   ])('rejects %s', async (_description, columns) => {
     await expect(insertSpot(testApp.database, columns)).rejects.toThrow(
       'violates check constraint',
