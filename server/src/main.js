@@ -29,9 +29,9 @@ async function startServer() {
     await app.listen(config.port, '0.0.0.0');
   } catch (error) {
     await app.close();
-    throw error.code === 'EADDRINUSE'
+    throw error.syscall === 'listen'
       ? new OperatorError(
-          `Port ${config.port} is in use. Stop the process that uses it, or set PORT.`,
+          `Cannot use port ${config.port} (${error.message}). Set PORT to another port.`,
         )
       : error;
   }

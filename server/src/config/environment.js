@@ -1,9 +1,14 @@
 import { z } from 'zod';
 import { OperatorError } from '../common/operator-error.js';
 
-const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
-  error: 'must be a comma-separated list of IP addresses or CIDR ranges',
-});
+const proxySchema = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+    error: 'must be a comma-separated list of IP addresses or CIDR ranges',
+  })
+  .refine(
+    proxy => !proxy.endsWith('/0'),
+    'must be narrower than /0, which would let any client choose its address',
+  );
 
 const environmentSchema = z.object({
   DATABASE_URL: z

@@ -32,7 +32,9 @@ export class DatabaseService {
   }
 
   query(statement, values) {
-    return this.#translateErrors(this.#queryPool.query(statement, values));
+    return this.#translateErrors(() =>
+      this.#queryPool.query(statement, values),
+    );
   }
 
   /**
@@ -43,10 +45,12 @@ export class DatabaseService {
    * @returns {Promise<T>}
    */
   async runTransaction(callback) {
-    const client = await this.#translateErrors(this.#transactionPool.connect());
+    const client = await this.#translateErrors(() =>
+      this.#transactionPool.connect(),
+    );
     const transaction = {
       query: (statement, values) =>
-        this.#translateErrors(client.query(statement, values)),
+        this.#translateErrors(() => client.query(statement, values)),
     };
     try {
       await transaction.query('BEGIN');
@@ -78,9 +82,9 @@ export class DatabaseService {
     return pool;
   }
 
-  async #translateErrors(promise) {
+  async #translateErrors(operation) {
     try {
-      return await promise;
+      return await operation();
     } catch (error) {
       throw translateDatabaseError(error, this.#databaseUrl);
     }

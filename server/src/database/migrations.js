@@ -6,17 +6,22 @@ import { MIGRATIONS_DIRECTORY } from './migration-status.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-/** Applies the pending migrations in one transaction and returns their names. */
-export async function applyMigrations(databaseUrl) {
-  const client = new pg.Client({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
+async function connectClient(databaseUrl) {
   try {
+    const client = new pg.Client({
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    });
     await client.connect();
+    return client;
   } catch (error) {
     throw translateDatabaseError(error, databaseUrl);
   }
+}
+
+/** Applies the pending migrations in one transaction and returns their names. */
+export async function applyMigrations(databaseUrl) {
+  const client = await connectClient(databaseUrl);
   try {
     const migrations = await runner({
       dbClient: client,

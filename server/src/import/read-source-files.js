@@ -79,7 +79,7 @@ function decodeText(path, bytes, encoding) {
     throw new ImportError(
       error instanceof RangeError
         ? `--encoding "${encoding}" is not an encoding name such as utf-8, shift_jis or utf-16le.`
-        : `${path} is not ${encoding} text. Pass --encoding shift_jis for a CSV from Japanese Excel, or --encoding utf-16le for its Unicode text. Save a workbook (.xlsx) as CSV first.`,
+        : `${path} is not ${encoding} text. Pass --encoding shift_jis for Japanese Excel's "CSV", --encoding utf-16le for its "Unicode Text", and no --encoding for "CSV UTF-8" or GeoJSON. Save a workbook (.xlsx) as CSV first.`,
     );
   }
 }

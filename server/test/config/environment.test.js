@@ -32,6 +32,7 @@ describe('parseConfig', () => {
     ['PORT', 'http'],
     ['PORT', '70000'],
     ['TRUSTED_PROXIES', '1'],
+    ['TRUSTED_PROXIES', '0.0.0.0/0'],
     ['REPORT_RATE_LIMIT_PER_HOUR', '0'],
   ])('names %s when it is %s', (variableName, value) => {
     expect(() => parseConfig({ DATABASE_URL, [variableName]: value })).toThrow(

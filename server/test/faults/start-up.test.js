@@ -40,6 +40,15 @@ describe('a server that cannot start', () => {
     expect(message).not.toContain(url.password);
   });
 
+  it('names a certificate file that does not exist', async () => {
+    const url = new URL((await createMigratedDatabase()).databaseUrl);
+    url.searchParams.set('sslrootcert', 'missing.pem');
+
+    expect(await getStartupError({ DATABASE_URL: url.href })).toContain(
+      'missing.pem',
+    );
+  });
+
   it('says to create a database that does not exist', async () => {
     const { url, drop } = await createTemporaryDatabase();
     await drop();
@@ -69,6 +78,8 @@ describe('a server that cannot start', () => {
     const { port } = new URL((await startServer(databaseUrl)).url);
     expect(
       await getStartupError({ DATABASE_URL: databaseUrl, PORT: port }),
-    ).toContain(`Port ${port} is in use.`);
+    ).toContain(
+      `Cannot use port ${port} (listen EADDRINUSE: address already in use`,
+    );
   });
 });

@@ -211,6 +211,16 @@ describe('a Shift_JIS file', () => {
   });
 });
 
+describe('a UTF-8 file', () => {
+  it('stops the import with the advice to omit --encoding shift_jis', async () => {
+    await expect(
+      importer.importContent(`\ufeff${joinRows([HEADERS, CELLS])}`, {
+        encoding: 'shift_jis',
+      }),
+    ).rejects.toThrow('no --encoding for "CSV UTF-8"');
+  });
+});
+
 describe("a file in another of Excel's formats", () => {
   it.each([
     ['--encoding utf-16le', Buffer.from('\ufeffname\tlat\tlng', 'utf16le')],
