@@ -5,7 +5,7 @@ import { AppModule } from './app.module.js';
 import { ApiExceptionFilter } from './http/api-exception.filter.js';
 
 const BODY_LIMIT_BYTES = 8 * 1024;
-// By default Fastify waits forever for the body of a client that lost its signal.
+// Fastify's default is no timeout, so an unfinished request body would keep its connection open.
 const REQUEST_TIMEOUT_MS = 60_000;
 
 /** Creates the HTTP application, without listening or a logger. Fastify's request log stays off: it records addresses and queries. */

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { addDays } from './dates.js';
+import { buildUnknownSchedule } from './hours/build-schedule.js';
 import { parseJapaneseSchedule } from './hours/japanese-hours.js';
 import { parseClosedDays } from './hours/japanese/closed-days.js';
 import { parseOsmSchedule } from './hours/osm-hours.js';
@@ -8,13 +9,6 @@ import { quoteValue } from './text.js';
 
 const MAX_CHECK_AGE_DAYS = 2 * 365;
 const MAX_CACHED_TEXT_COUNT = 50_000;
-
-const UNKNOWN_SCHEDULE = {
-  hours: [],
-  holidayHours: null,
-  closedDays: { weekdays: [], irregular: false, note: null },
-  hoursNote: null,
-};
 
 // A chain's stores share few texts, and parsing is the slowest step of deriving a spot.
 const scheduleCache = new LRUCache({
@@ -55,7 +49,7 @@ export function getRecordSchedule(record, { today, summary }) {
     kind === SOURCE_KINDS.openStreetMap &&
     isOpenPastMidnight(schedule) &&
     (record.hoursCheckDate ?? '') < addDays(today, -MAX_CHECK_AGE_DAYS);
-  return isStale ? { ...UNKNOWN_SCHEDULE, hoursNote: hoursText } : schedule;
+  return isStale ? buildUnknownSchedule(hoursText) : schedule;
 }
 
 /** True if the record's closed days would override any hours. */
@@ -68,7 +62,9 @@ function parseSchedule({ kind, ...texts }) {
   if (kind === SOURCE_KINDS.csv) {
     return parseCsvSchedule(texts);
   }
-  return texts.hoursText ? parseOsmSchedule(texts.hoursText) : UNKNOWN_SCHEDULE;
+  return texts.hoursText
+    ? parseOsmSchedule(texts.hoursText)
+    : buildUnknownSchedule();
 }
 
 function isOpenPastMidnight({ hours, holidayHours }) {

@@ -4,7 +4,8 @@ import { createTemporaryDatabase } from '../support/database-admin.js';
 import { runCli } from '../support/processes.js';
 import { submitReports } from '../support/report-fixtures.js';
 import { setUpReportedSpot } from '../support/reported-spot.js';
-import { startServer, TILE_PATH } from './server-process.js';
+import { TILE_PATH } from '../support/spot-fixtures.js';
+import { startServer } from './server-process.js';
 
 const spot = setUpReportedSpot();
 

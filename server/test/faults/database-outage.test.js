@@ -1,15 +1,14 @@
 import { describe, expect, it } from 'vitest';
-import { createReport, postReport } from '../support/report-fixtures.js';
-import { setUpReportedSpot } from '../support/reported-spot.js';
-import { startDatabaseProxy } from './database-proxy.js';
 import {
   runWithSpotsLocked,
-  SERVER_APPLICATION_NAME,
-  startServer,
-  TILE_PATH,
   waitForBlockedQueries,
-  waitUntil,
-} from './server-process.js';
+} from '../support/database-locks.js';
+import { createReport, postReport } from '../support/report-fixtures.js';
+import { setUpReportedSpot } from '../support/reported-spot.js';
+import { TILE_PATH } from '../support/spot-fixtures.js';
+import { waitUntil } from '../support/wait-until.js';
+import { startDatabaseProxy } from './database-proxy.js';
+import { SERVER_APPLICATION_NAME, startServer } from './server-process.js';
 
 const spot = setUpReportedSpot();
 

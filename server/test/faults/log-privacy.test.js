@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { createReport, postReport } from '../support/report-fixtures.js';
 import { setUpReportedSpot } from '../support/reported-spot.js';
-import { SHIBUYA_TILE_KEY } from '../support/spot-fixtures.js';
+import { SHIBUYA_TILE_KEY, TILE_PATH } from '../support/spot-fixtures.js';
 import { startDatabaseProxy } from './database-proxy.js';
-import { startServer, TILE_PATH } from './server-process.js';
+import { startServer } from './server-process.js';
 
 const CLIENT_ADDRESS = '192.0.2.77';
 const SEARCH_TEXT = 'Kichijoji';

@@ -2,13 +2,13 @@ import { once } from 'node:events';
 import { Agent } from 'node:http';
 import net from 'node:net';
 import { describe, expect, it } from 'vitest';
-import { createReport, postReport } from '../support/report-fixtures.js';
-import { setUpReportedSpot } from '../support/reported-spot.js';
 import {
   runWithSpotsLocked,
-  startServer,
   waitForBlockedQueries,
-} from './server-process.js';
+} from '../support/database-locks.js';
+import { createReport, postReport } from '../support/report-fixtures.js';
+import { setUpReportedSpot } from '../support/reported-spot.js';
+import { startServer } from './server-process.js';
 
 const spot = setUpReportedSpot();
 

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createReport, postReport } from '../support/report-fixtures.js';
 import { setUpReportedSpot } from '../support/reported-spot.js';
-import { insertSpot } from '../support/spot-fixtures.js';
-import { startServer, TILE_PATH } from './server-process.js';
+import { insertSpot, TILE_PATH } from '../support/spot-fixtures.js';
+import { startServer } from './server-process.js';
 
 const ROUND_COUNT = 20;
 

@@ -35,8 +35,11 @@ describe('error responses', () => {
     },
   );
 
-  it('a body over 8 KiB gives 413', async () => {
+  it('a body of 8 KiB gives no error', async () => {
     await postBody(createReportJson().padEnd(8192)).expect(201);
+  });
+
+  it('a body over 8 KiB gives 413', async () => {
     expectApiError(
       await postBody(createReportJson().padEnd(8193)),
       413,

@@ -69,16 +69,16 @@ describe('an independent store in different sources', () => {
 
 describe('one chain twice in OpenStreetMap', () => {
   it.each([
-    ['45 m apart', [{}, { lat: getLat(45) }], 1],
-    ['55 m apart', [{}, { lat: getLat(55) }], 2],
-    ['with one branch name', [{}, { branch: '北店' }], 1],
+    ['is one spot 45 m apart', [{}, { lat: getLat(45) }], 1],
+    ['is two spots 55 m apart', [{}, { lat: getLat(55) }], 2],
+    ['is one spot with one branch name', [{}, { branch: '北店' }], 1],
     [
-      'with different branch names',
+      'is two spots with different branch names',
       [{ branch: '南店' }, { branch: '北店' }],
       2,
     ],
     [
-      '80 m apart with a third between',
+      'is two spots 80 m apart with a third between',
       [{}, { lat: getLat(40) }, { lat: getLat(80) }],
       2,
     ],

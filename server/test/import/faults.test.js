@@ -3,15 +3,15 @@ import fc from 'fast-check';
 import { OperatorError } from '../../src/common/operator-error.js';
 import {
   runWithSpotsLocked,
-  TILE_PATH,
   waitForBlockedQueries,
-} from '../faults/server-process.js';
+} from '../support/database-locks.js';
 import { spawnCli } from '../support/processes.js';
 import {
   createReport,
   getSpotState,
   postReport,
 } from '../support/report-fixtures.js';
+import { TILE_PATH } from '../support/spot-fixtures.js';
 import {
   createCsv,
   createOsm,

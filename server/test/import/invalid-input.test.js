@@ -38,12 +38,13 @@ describe('an invalid CSV', () => {
     expect(await importer.getSpots()).toEqual([]);
   });
 
+  it('counts title, empty and multi-line rows as a spreadsheet does', async () => {
+    await expect(
+      importer.importContent('Title\n\nname,lat,lng\n"a\nb",35,139\n\nc,x,139'),
+    ).rejects.toThrow('row 6, column lat');
+  });
+
   it.each([
-    [
-      'counts title, empty and multi-line rows as a spreadsheet does',
-      'Title\n\nname,lat,lng\n"a\nb",35,139\n\nc,x,139',
-      'row 6, column lat',
-    ],
     ['has no header', 'a,35,139', 'has no header'],
     ['is empty', '', 'has no header'],
     ['lacks a required column', 'name,lat\na,35', 'the header lacks lng'],
@@ -72,12 +73,12 @@ describe('an invalid CSV', () => {
       'name,lat,lng,電源席\na,35,139,なし',
       '"電源席" is unknown',
     ],
-  ])('%s', async (_description, text, expectedMessage) => {
+  ])('is rejected when it %s', async (_description, text, expectedMessage) => {
     await expect(importer.importContent(text)).rejects.toThrow(expectedMessage);
   });
 
   it.each(['土日祝営業時間', '営業時間(平日)', '臨時休業', '閉店日', '状態'])(
-    'has the unknown column %s, which may close a store',
+    'is rejected when it has the unknown column %s, which may close a store',
     async header => {
       await expect(importer.importCsv({ [header]: '' })).rejects.toThrow(
         `"${header}" is unknown`,

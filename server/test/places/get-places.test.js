@@ -97,7 +97,7 @@ describe('GET /places with a name', () => {
     expect(await getLabels('仲木戸')).toEqual(['神奈川県 京急東神奈川駅']);
   });
 
-  it('tells places with one name apart by prefecture', async () => {
+  it('distinguishes places with one name by prefecture', async () => {
     expect(await getLabels('府中')).toEqual(
       expect.arrayContaining([
         '東京都 府中駅',

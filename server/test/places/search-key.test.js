@@ -23,7 +23,7 @@ describe('createSearchKey', () => {
     ['Ohashi', 'Oashi'],
     ['かわ', 'がわ'],
     ['北1条', '北10条'],
-  ])('keeps %s and %s apart', (first, second) => {
+  ])('gives %s and %s different keys', (first, second) => {
     expect(createSearchKey(first)).not.toBe(createSearchKey(second));
   });
 

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { setUpReportedSpot } from '../support/reported-spot.js';
-import { SHIBUYA_TILE_KEY } from '../support/spot-fixtures.js';
+import { TILE_PATH } from '../support/spot-fixtures.js';
 
 const spot = setUpReportedSpot();
 
-const requestTile = () =>
-  spot.testApp.http.get(`/spots?tiles=${SHIBUYA_TILE_KEY}`);
+const requestTile = () => spot.testApp.http.get(TILE_PATH);
 const getListedSpots = async () => (await requestTile()).body.tiles[0].spots;
 const updateSpot = assignment =>
   spot.testApp.database.query(`UPDATE spots SET ${assignment}`);

@@ -6,7 +6,7 @@ import { startTestApp } from '../support/test-app.js';
 const MINUTE_MS = 60_000;
 const CLIENT_ADDRESS = '192.0.2.1';
 
-/** Starts an app behind a trusted proxy that accepts one report an hour, on a clock that stands still. */
+/** Starts an app behind a trusted proxy that accepts one report an hour, with a fake clock. */
 async function startLimitedApp(environment) {
   vi.useFakeTimers({ toFake: ['Date'] });
   onTestFinished(() => vi.useRealTimers());

@@ -55,7 +55,6 @@ export async function startServerProcess(environment) {
   return {
     url,
     child,
-    output,
     stop(signal = 'SIGTERM') {
       child.kill(signal);
       return result;

@@ -1,6 +1,7 @@
 import pg from 'pg';
 
 export const SHIBUYA_TILE_KEY = 'xn76f';
+export const TILE_PATH = `/spots?tiles=${SHIBUYA_TILE_KEY}`;
 
 const DEFAULT_COLUMNS = {
   name: '喫茶こもれび 渋谷店',

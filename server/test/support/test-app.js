@@ -21,7 +21,6 @@ export async function startTestApp(environment = {}) {
   const app = await createApp(config);
   await app.listen(0, '127.0.0.1');
   return {
-    app,
     http: supertest(app.getHttpServer()),
     database: app.get(DatabaseService),
     databaseUrl: temporaryDatabase.url,

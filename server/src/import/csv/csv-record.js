@@ -13,7 +13,7 @@ const NULLABLE_FIELD_NAMES = [
   'lastVerifiedAt',
 ];
 
-/** Returns the row's values that are Spot fields as they stand. The schedule needs parsing. */
+/** Returns the row's values that are Spot fields without conversion. The schedule needs parsing. */
 export function selectSpotFields(values) {
   const { id, chain, hasOutlet, hours, closedDays, hoursNote, ...fields } =
     values;

@@ -8,7 +8,7 @@ const MAJOR_AIRPORT_IMPORTANCE = 42;
 const AIRPORT_IMPORTANCE = 22;
 const LOCATED_TOWN_BONUS = 1;
 
-/** The number of businesses with their own postal code stands in for size, which no source gives. */
+/** The number of businesses with their own postal code approximates size, which no source gives. */
 const getSize = ({ businessCodeCount }) => Math.log2(1 + businessCodeCount);
 
 const IMPORTANCE_FUNCTIONS = {
