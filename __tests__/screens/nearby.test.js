@@ -55,6 +55,12 @@ describe('list', () => {
     expect(getRowNames()).toEqual(expectedNames);
   });
 
+  test('says that a filter is on, because its chip can be scrolled out of view', async () => {
+    await pressControl('checkbox', 'PC + Wi-Fi');
+
+    expect(screen.getByText('Filters on')).toBeOnTheScreen();
+  });
+
   test('pull to refresh reloads fresh tiles', async () => {
     device.backend.spots.push(createSpot({ name: 'New', distanceMeters: 50 }));
     await pullToRefresh();

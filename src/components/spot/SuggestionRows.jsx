@@ -14,6 +14,8 @@ import { BadgeList } from '../common/BadgeList';
 import { LinkRow } from '../common/LinkRow';
 import { MutedText, ThemedText } from '../common/ThemedText';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** The one other spot that the card offers, with the reason for it. */
 export function AlternativeRow({
   alternative,
@@ -55,7 +57,10 @@ export function BeyondRadiusRow({ entry, nowMs, isApproximate, onOpenDetail }) {
   const { spot, distanceMeters } = entry;
   const title = t('card.beyondRadius', {
     name: spot.name,
-    distance: formatDistance(distanceMeters, isApproximate, t),
+    distance: formatDistance(distanceMeters, isApproximate, t).replace(
+      ' ',
+      NO_BREAK_SPACE,
+    ),
   });
   const subtitle = joinParts([
     getEnglishName(spot, i18n.language),

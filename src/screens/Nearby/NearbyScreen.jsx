@@ -6,10 +6,12 @@ import { MutedText } from '../../components/common/ThemedText';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { FilterChips } from '../../components/spot/FilterChips';
 import { SpotList } from '../../components/spot/SpotList';
+import { hasAttributeFilters } from '../../domain/filters';
 import { useFilters } from '../../hooks/useFilters';
 import { useOrigin } from '../../hooks/useOrigin';
 import { useSpotListProps } from '../../hooks/useSpotListProps';
 import { useSurroundings } from '../../hooks/useSurroundings';
+import { joinParts } from '../../utils/text';
 import { NoSpotsInRadius } from '../shared/NoSpotsInRadius';
 import { NoticeBanners } from '../shared/NoticeBanners';
 
@@ -28,6 +30,10 @@ export function NearbyScreen() {
     [area, filterProps.filters],
   );
 
+  const note = joinParts([
+    originNote,
+    hasAttributeFilters(filterProps.filters) && t('card.filtered'),
+  ]);
   const summary = (
     <View style={styles.summary}>
       {entries.length > 0 && (
@@ -35,9 +41,9 @@ export function NearbyScreen() {
           {t('nearby.count', { count: entries.length, radiusKm })}
         </MutedText>
       )}
-      {originNote && (
+      {Boolean(note) && (
         <MutedText variant="small" maxFontSizeMultiplier={1.4}>
-          {originNote}
+          {note}
         </MutedText>
       )}
     </View>

@@ -4,11 +4,12 @@ import { BadgeList } from '../../components/common/BadgeList';
 import { Banner } from '../../components/common/Banner';
 import { ButtonPair } from '../../components/common/ButtonPair';
 import { layoutStyles } from '../../components/common/layoutStyles';
-import { MutedText, ThemedText } from '../../components/common/ThemedText';
+import { MutedText } from '../../components/common/ThemedText';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { FavouriteButton } from '../../components/spot/FavouriteButton';
 import { HoursTable } from '../../components/spot/HoursTable';
 import { SpotFacts } from '../../components/spot/SpotFacts';
+import { SpotName } from '../../components/spot/SpotName';
 import { ROUTES } from '../../config/routes';
 import { SPACING } from '../../config/theme';
 import { getDistanceMeters } from '../../domain/distance';
@@ -66,9 +67,12 @@ export function SpotDetailScreen({ navigation, route }) {
     >
       <ScrollView contentContainerStyle={layoutStyles.page}>
         <View style={styles.summary}>
-          <ThemedText selectable role="heading" variant="title">
-            {spot.name}
-          </ThemedText>
+          <SpotName
+            selectable
+            role="heading"
+            name={spot.name}
+            variant="title"
+          />
           <MutedText>{subtitle}</MutedText>
           {!isUnlisted && (
             <BadgeList
