@@ -1,3 +1,6 @@
+// Neither UTC nor Japan, and with DST, so that code that reads the device's time zone fails its tests.
+process.env.TZ = 'America/Los_Angeles';
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native.*',
   '@react-native.*',

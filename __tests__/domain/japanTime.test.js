@@ -1,6 +1,10 @@
 import { toJapanTime } from '../../src/domain/japanTime';
 
-// These hold in any device time zone. The last two are in the DST gap and overlap of TZ=America/Los_Angeles.
+test('the tests run in the time zone of Los Angeles', () => {
+  expect(new Date('2027-01-13T03:00Z').getHours()).toBe(19);
+});
+
+// The last two are in the DST gap and overlap of Los Angeles.
 test.each([
   ['2027-01-13T03:00Z', 'Wednesday 12:00'],
   ['2027-01-13T14:59Z', 'Wednesday 23:59'],
