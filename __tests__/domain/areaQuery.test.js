@@ -32,6 +32,12 @@ describe.each(['name', 'postalCode'])('a postal code in %s mode', mode => {
 });
 
 describe('a place name', () => {
+  test('is invalid in postalCode mode', () => {
+    expect(parseAreaQuery('渋谷', 'postalCode').error).toBe(
+      'postalCodeInvalid',
+    );
+  });
+
   test.each([
     [' 渋谷 ', '渋谷'],
     ['ｼﾌﾞﾔ', 'シブヤ'],

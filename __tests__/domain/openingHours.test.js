@@ -79,6 +79,7 @@ test.each([
   ['2027-01-11T08:00', HOLIDAY_HOURS, false],
   ['2026-12-30T23:59', null, false],
   ['2026-12-31T00:00', null, true],
+  ['2027-01-01T12:00', HOLIDAY_HOURS, true],
   ['2027-01-03T23:59', null, true],
   ['2027-01-04T00:00', null, false],
 ])(

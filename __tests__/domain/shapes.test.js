@@ -14,6 +14,7 @@ test.each([
   { id: 7 },
   { name: null },
   { nameEn: {} },
+  { category: 'library' },
   { lat: '35.6' },
   { lat: 139.7, lng: 35.6 },
   { lng: 181 },

@@ -58,9 +58,7 @@ beforeEach(() => {
 });
 
 test('resolves with the first position', async () => {
-  expect(await runRequest(emitPosition)).toEqual({
-    ...SHIBUYA,
-  });
+  expect(await runRequest(emitPosition)).toEqual(SHIBUYA);
 });
 
 test('leaves no watch or timer after the first position', async () => {
@@ -87,7 +85,7 @@ test('keeps waiting after a transient error', async () => {
 });
 
 describe.each([
-  ['no answer', () => jest.advanceTimersByTime(30_000)],
+  ['a timeout', () => jest.advanceTimersByTime(30_000)],
   ['entering the background', () => emitAppState('background')],
   [
     'a revoked permission',

@@ -20,8 +20,10 @@ beforeEach(async () => {
   app = await startStore(device);
 });
 
-const reportSpot = () =>
-  app.dispatch(submitReport(spot, { reason: 'no_outlet', comment: '2階' }));
+const reportSpot = (reportedSpot = spot) =>
+  app.dispatch(
+    submitReport(reportedSpot, { reason: 'no_outlet', comment: '2階' }),
+  );
 const getPendingReports = () => app.select(state => state.reports.pending);
 const getAttemptCount = () => getRequests(device, '/reports').length;
 
@@ -71,6 +73,19 @@ describe('a queued report', () => {
 
     await jest.advanceTimersByTimeAsync(1);
     expect(getAttemptCount()).toBe(2);
+  });
+
+  test('is not delayed by the backoff of an earlier report', async () => {
+    const otherSpot = createSpot();
+    device.backend.spots.push({ ...otherSpot });
+    setResponse(device, { response: SERVER_ERROR });
+    await reportSpot();
+    await app.setConnected(false);
+    await reportSpot(otherSpot);
+    setResponse(device);
+    await app.setConnected(true);
+
+    expect(device.backend.reports).toMatchObject([{ spotId: otherSpot.id }]);
   });
 
   test('is not delayed by a clock that was set back', async () => {

@@ -33,7 +33,7 @@ describe('with 25,000 spots saved', () => {
 
   test.each([
     ['a city', SHIBUYA],
-    ['the country', OKUTAMA],
+    ['a rural area', OKUTAMA],
   ])(
     'launch in %s reads the same entries as with nothing saved',
     async (_name, position) => {

@@ -1,4 +1,4 @@
-import { MINUTE_MS, TILE_CACHE } from '../../../src/config/constants';
+import { MINUTE_MS } from '../../../src/config/constants';
 import { getTileKey, getTileKeysAround } from '../../../src/domain/tiles';
 import {
   listStoredTileKeys,
@@ -10,7 +10,7 @@ import {
   loadFavouriteTiles,
   loadSurroundings,
 } from '../../../src/store/thunks/tileThunks';
-import { createSpot } from '../../support/fixtures';
+import { createSpot, SHIBUYA } from '../../support/fixtures';
 import { createTestDevice } from '../../support/testDevice';
 import { delayCalls, failReads } from '../../support/storageFaults';
 import { startStore } from '../../support/testStore';
@@ -41,13 +41,15 @@ async function overflowCache() {
   await app.dispatch(loadSurroundings({ isForced: true }));
 }
 
-test('evicts the oldest tiles once the cache is over its limit', async () => {
+test('keeps the current area and the newest 400 tiles once the cache is over its limit', async () => {
   await overflowCache();
-  const storedKeys = await listStoredTileKeys(storage);
 
-  expect(storedKeys.length).toBeLessThan(TILE_CACHE.MAX_TILE_COUNT);
-  expect(storedKeys).not.toContain(FUKUOKA_TILE_KEYS[0]);
-  expect(storedKeys).toContain(FUKUOKA_TILE_KEYS.at(-1));
+  expect(new Set(await listStoredTileKeys(storage))).toEqual(
+    new Set([
+      ...getTileKeysAround(getTileKey(SHIBUYA), 3),
+      ...FUKUOKA_TILE_KEYS.slice(-400),
+    ]),
+  );
 });
 
 test("keeps a favourite's tile", async () => {

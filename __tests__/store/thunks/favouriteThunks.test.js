@@ -3,7 +3,7 @@ import { mapAreaSelected } from '../../../src/store/slices/areaSlice';
 import { selectToast } from '../../../src/store/slices/toastSlice';
 import { toggleFavourite } from '../../../src/store/thunks/favouriteThunks';
 import { loadFavouriteTiles } from '../../../src/store/thunks/tileThunks';
-import { createSpot } from '../../support/fixtures';
+import { createSpot, moveNorth } from '../../support/fixtures';
 import {
   LOGIN_PAGE,
   SERVER_ERROR,
@@ -41,6 +41,12 @@ test.each([
 ])('%s never marks a favourite', async (_name, response) => {
   setResponse(device, { response });
   await refreshFavourites();
+
+  expect(getFavourites()).toMatchObject([{ isUnlisted: false }]);
+});
+
+test("a fetch of another area's tiles never marks a favourite", async () => {
+  await app.dispatch(mapAreaSelected(moveNorth(spot, 100_000)));
 
   expect(getFavourites()).toMatchObject([{ isUnlisted: false }]);
 });

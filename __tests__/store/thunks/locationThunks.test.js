@@ -150,6 +150,23 @@ test.each([5, 59_000])(
   },
 );
 
+test('discards the stored position when the permission is revoked', async () => {
+  const firstApp = await startStore(device);
+  location.checkPermission.mockResolvedValue('blocked');
+  const app = await firstApp.restartApp();
+
+  expect(app.select(selectPosition)).toBeNull();
+});
+
+test('repeats a failed fix on resume, without waiting for 2 minutes', async () => {
+  location.getPosition.mockRejectedValueOnce(new Error('Location is off.'));
+  const app = await startStore(device);
+  await app.setForeground(false);
+  await app.setForeground(true);
+
+  expect(app.select(selectPosition)).toEqual(SHIBUYA);
+});
+
 test('a permission check that ends in the background defers its fix to the resume', async () => {
   location.checkPermission.mockImplementationOnce(resolveAfter(100, 'precise'));
   const app = await startStore(device);

@@ -22,8 +22,10 @@ beforeEach(async () => {
   app = await startStore(device);
 });
 
-const reportSpot = () =>
-  app.dispatch(submitReport(spot, { reason: 'no_outlet', comment: '2階' }));
+const reportSpot = (reportedSpot = spot) =>
+  app.dispatch(
+    submitReport(reportedSpot, { reason: 'no_outlet', comment: '2階' }),
+  );
 const getAttemptCount = () => getRequests(device, '/reports').length;
 
 describe('a new report', () => {
@@ -62,6 +64,21 @@ describe('a new report', () => {
       expect(getAttemptCount()).toBe(attemptCount);
     },
   );
+
+  test('is still refused as a repeat after a report of another spot', async () => {
+    const otherSpot = createSpot();
+    device.backend.spots.push({ ...otherSpot });
+    await reportSpot();
+    await reportSpot(otherSpot);
+    await app.setConnected(false);
+    await reportSpot();
+
+    expect(app.getToastNames()).toEqual([
+      'reportSent',
+      'reportSent',
+      'alreadyReported',
+    ]);
+  });
 
   test('is refused while one for the same spot is queued', async () => {
     await app.setConnected(false);

@@ -6,6 +6,7 @@ import { mapAreaSelected } from '../../../src/store/slices/areaSlice';
 import { selectPendingReportCount } from '../../../src/store/slices/reportsSlice';
 import {
   languageChanged,
+  locationExplained,
   selectLanguageSetting,
 } from '../../../src/store/slices/settingsSlice';
 import { toggleFavourite } from '../../../src/store/thunks/favouriteThunks';
@@ -192,6 +193,13 @@ describe('clearLocalData', () => {
     });
     expect(await listStoredTileKeys(storage)).toEqual([]);
     expect(getInstallId()).toBe(installId);
+  });
+
+  test('keeps hasExplainedLocation', async () => {
+    await app.dispatch(locationExplained());
+    await app.dispatch(clearLocalData());
+
+    expect(app.select(state => state.settings.hasExplainedLocation)).toBe(true);
   });
 
   test('keeps the data and shows a toast when removal fails', async () => {
