@@ -64,7 +64,7 @@ async function visitDetailAndReport({ t, inspectScreen }) {
   await pasteText(t('report.comment'), 'a'.repeat(201));
   inspectScreen('Report');
   await pressButton(t('common.back'));
-  inspectScreen('Discard question');
+  inspectScreen('Discard dialog');
   await pressButton(t('report.discard'));
   await pressButton(t('common.back'));
 }
@@ -101,7 +101,7 @@ async function visitSettings({ device, t, inspectScreen }) {
     await pressButton(t('common.back'));
   }
   await pressButton(t('settings.clear'));
-  inspectScreen('Clear question');
+  inspectScreen('Clear dialog');
 }
 
 /** Launches the app and calls `inspectScreen(screenName)` on each screen, dialog and main state. */

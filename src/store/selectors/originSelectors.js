@@ -55,7 +55,7 @@ const selectIsLocationOff = state =>
     ? state.location.hasLastAttemptFailed && !state.location.position
     : state.location.permission !== 'unknown';
 
-/** True while the default area would only flash by before the first position. */
+/** True while the origin is the default area and the first position is still expected. */
 export const selectIsAwaitingOrigin = state =>
   selectOrigin(state).type === 'defaultArea' &&
   !selectPosition(state) &&

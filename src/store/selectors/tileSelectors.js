@@ -47,7 +47,7 @@ const selectFallbackTileKeys = createBoundedSelector(
 const getMissingKeys = (state, tileKeys) =>
   tileKeys.filter(tileKey => !selectTilesByKey(state)[tileKey]);
 
-/** How far tiles are needed. It widens only after every nearer tile has loaded without an answer. */
+/** How far tiles are needed. It widens only after every nearer tile has loaded without a suitable spot. */
 function selectSearchDistanceKm(state) {
   const nearest = selectNearest(state);
   const hasOpenSpotInRadius =
