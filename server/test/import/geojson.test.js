@@ -8,8 +8,12 @@ const importer = setUpImporter();
 const getRelativeDate = dayCount => addDays(getJapanDate(new Date()), dayCount);
 
 describe('All The Places', () => {
-  it('joins the brand and the branch', async () => {
-    await importer.importAllThePlaces({ name: undefined, branch: '試験店' });
+  it.each([
+    { name: undefined, branch: '試験店' },
+    { name: 'コメダ珈琲店 試験店', branch: '試験店' },
+    { name: 'コメダ珈琲店', branch: 'コメダ珈琲店 試験店' },
+  ])('names the brand and the branch once for %j', async tags => {
+    await importer.importAllThePlaces(tags);
     expect((await importer.getOnlySpot()).name).toBe('コメダ珈琲店 試験店');
   });
 

@@ -73,16 +73,23 @@ function hasBrand(tags) {
   return Boolean(tags.brand ?? tags['brand:wikidata']);
 }
 
+/** Either tag can already contain the other. */
+function joinNames(baseName, branch) {
+  const [baseKey, branchKey] = [baseName, branch].map(createMatchKey);
+  if (baseKey.includes(branchKey)) {
+    return baseName;
+  }
+  return branchKey.includes(baseKey) ? branch : `${baseName} ${branch}`;
+}
+
 function readNames(tags) {
   const baseName = tags.name ?? tags['name:ja'] ?? tags.brand;
   if (!baseName) {
     return isChargingPoint(tags) ? UNNAMED_CHARGING_POINT : null;
   }
   const { branch } = tags;
-  const lacksBranch =
-    branch && !createMatchKey(baseName).includes(createMatchKey(branch));
   return {
-    name: normalizeLine(lacksBranch ? `${baseName} ${branch}` : baseName),
+    name: normalizeLine(branch ? joinNames(baseName, branch) : baseName),
     nameEn: tags['name:en'] ?? tags['brand:en'],
     branch,
     brand: tags.brand,
