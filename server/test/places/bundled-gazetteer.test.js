@@ -29,6 +29,17 @@ describe.each([
 });
 
 describe('the bundled stations', () => {
+  it.each([
+    ['六本木一丁目駅', 'Roppongi-itchome Station'],
+    ['北24条駅', 'Kita-24-jo Station'],
+    ['上野広小路駅', 'Ueno-Hirokoji Station'],
+    ['東新宿駅', 'Higashi-Shinjuku Station'],
+  ])('spell %s as %s', (name, expectedNameEn) => {
+    expect(stations.find(station => station.name === name).nameEn).toBe(
+      expectedNameEn,
+    );
+  });
+
   it('have a Japanese and an English name', () => {
     expect(
       stations.filter(

@@ -26,6 +26,10 @@ function getOverrideCost(word) {
 
 /** Japan Post's reading of a nearby name is preferred to kuromoji's, since readings are local. */
 function findWord(station, start, end, dictionary) {
+  const splitsNumber = /^\d\d/.test(station.name.slice(end - 1));
+  if (splitsNumber) {
+    return undefined;
+  }
   const name = station.name.slice(start, end);
   const createWord = (nameEn, cost) =>
     nameEn ? { name, nameEn, cost } : undefined;
@@ -117,7 +121,9 @@ function getSeparator(previousWord, word) {
 /** Returns the station's English name, which is empty if it cannot be read, and its likely readings in romaji. */
 export function romanizeStation(station, dictionary) {
   const words = segmentName(station, dictionary).flatMap(word =>
-    word.reading ? word : splitCompound(word, station, dictionary),
+    dictionary.overrideWords.has(word.name)
+      ? word
+      : splitCompound(word, station, dictionary),
   );
   const nameEn = words
     .map(
