@@ -1,4 +1,11 @@
-import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
+import {
+  Bind,
+  Controller,
+  Dependencies,
+  Get,
+  Header,
+  Query,
+} from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import {
   ApiDatabaseUnavailableResponse,
@@ -15,6 +22,8 @@ export class PlacesController {
   }
 
   @Get()
+  // Keeps the search text out of the phone's HTTP cache, which the app cannot clear.
+  @Header('Cache-Control', 'no-store')
   @ApiOkResponse({
     description: 'The matching places, best first. Empty when none matches.',
     standardSchema: placesResponseSchema,

@@ -30,6 +30,12 @@ describe('GET /places with a name', () => {
     });
   });
 
+  it('forbids storing the response', async () => {
+    expect((await requestPlaces('渋谷')).headers['cache-control']).toBe(
+      'no-store',
+    );
+  });
+
   describe.each([
     [
       '東京都 渋谷駅',
