@@ -147,6 +147,13 @@ describe('the alternative', () => {
       'opensSooner',
     ],
     [
+      'a closed spot that opens first has unknown hours',
+      { 100: {}, 200: UNKNOWN },
+      '23:00',
+      200,
+      'mayBeOpen',
+    ],
+    [
       'a closed spot beyond the radius is open',
       { 4000: {}, 9000: ALL_DAY },
       '23:00',
@@ -196,6 +203,12 @@ describe('the alternative', () => {
       'openNow',
       'opensSooner',
       { 100: {}, 200: EARLY, 10000: ALL_DAY },
+      '06:30',
+    ],
+    [
+      'opensSooner',
+      'mayBeOpen',
+      { 100: {}, 200: UNKNOWN, 300: EARLY },
       '06:30',
     ],
   ])('prefers %s to %s', (reason, _otherReason, spots, time) => {

@@ -78,7 +78,10 @@ export function findExpectedCard(
   const alternative = isOpen(selected)
     ? findAlternativeToOpen(selected, inRadius, nowMinute)
     : (entries.find(entry => entry.meters <= 10_000 && isOpen(entry)) ??
-      findSoonerOpening(selected, inRadius, nowMinute));
+      findSoonerOpening(selected, inRadius, nowMinute) ??
+      (selected.spot.hours.length > 0
+        ? inRadius.find(({ spot }) => spot.hours.length === 0)
+        : null));
   return {
     selectedId: selected.spot.id,
     alternativeId: alternative?.spot.id ?? null,

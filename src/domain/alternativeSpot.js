@@ -15,12 +15,14 @@ const MIN_DISTANCE_SAVING_METERS = 400;
  */
 
 /**
+ * @param {import('./spotEntries').SpotEntry[]} candidatesInRadius Nearest first.
  * @param {import('./spotEntries').SpotEntry[]} candidatesBeyondRadius Nearest first.
  * @param {import('./spotEntries').SpotEntry | null} firstToOpen In the radius.
  * @returns {Alternative | null}
  */
 export function findAlternativeToClosedSpot(
   selected,
+  candidatesInRadius,
   candidatesBeyondRadius,
   firstToOpen,
   nowMs,
@@ -32,8 +34,12 @@ export function findAlternativeToClosedSpot(
   if (nearestOpen) {
     return { ...nearestOpen, reason: 'openNow' };
   }
-  return firstToOpen && firstToOpen !== selected
-    ? { ...firstToOpen, reason: 'opensSooner' }
+  if (firstToOpen && firstToOpen !== selected) {
+    return { ...firstToOpen, reason: 'opensSooner' };
+  }
+  const nearestUnknown = candidatesInRadius.find(hasUnknownHours);
+  return nearestUnknown && nearestUnknown !== selected
+    ? { ...nearestUnknown, reason: 'mayBeOpen' }
     : null;
 }
 
@@ -45,7 +51,6 @@ export function findAlternativeToOpenSpot(selected, candidates, nowMs) {
   const openStatus = getOpenStatus(selected.spot, nowMs);
   const isClosing =
     getClosingWarning(openStatus, selected.distanceMeters, nowMs) !== null;
-  const hasUnknownHours = entry => entry.spot.hours.length === 0;
 
   // In order of precedence.
   const rules = [
@@ -76,6 +81,10 @@ export function findAlternativeToOpenSpot(selected, candidates, nowMs) {
     }
   }
   return null;
+}
+
+function hasUnknownHours({ spot }) {
+  return spot.hours.length === 0;
 }
 
 function isOpenWithoutWarning({ spot, distanceMeters }, nowMs) {

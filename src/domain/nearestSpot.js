@@ -47,6 +47,7 @@ export function findNearestSpot(entries, { filters, radiusKm, nowMs }) {
       ? findAlternativeToOpenSpot(selected, candidatesInRadius, nowMs)
       : findAlternativeToClosedSpot(
           selected,
+          candidatesInRadius,
           candidates.slice(candidatesInRadius.length),
           firstToOpen,
           nowMs,
