@@ -8,8 +8,12 @@ import {
   selectOfflineDataTimestamp,
 } from '../store/selectors/tileSelectors';
 import { selectIsDisconnected } from '../store/slices/deviceSlice';
+import { removeFavouriteWithUndo } from '../store/thunks/favouriteThunks';
 import { loadFavouriteTiles } from '../store/thunks/tileThunks';
+import { useActions } from './useActions';
 import { useRefresh } from './useRefresh';
+
+const ACTIONS = { removeFavouriteWithUndo };
 
 /** Returns the favourites, and refreshes their stale tiles on focus, resume and reconnection. */
 export function useFavourites() {
@@ -30,5 +34,6 @@ export function useFavourites() {
       selectOfflineDataTimestamp(state, selectFavouriteTileKeys(state)),
     ),
     ...useRefresh(loadFavouriteTiles),
+    ...useActions(ACTIONS),
   };
 }

@@ -1,7 +1,10 @@
 import { selectFavouriteEntries } from '../../../src/store/selectors/spotSelectors';
 import { mapAreaSelected } from '../../../src/store/slices/areaSlice';
 import { selectToast } from '../../../src/store/slices/toastSlice';
-import { toggleFavourite } from '../../../src/store/thunks/favouriteThunks';
+import {
+  removeFavouriteWithUndo,
+  toggleFavourite,
+} from '../../../src/store/thunks/favouriteThunks';
 import { loadFavouriteTiles } from '../../../src/store/thunks/tileThunks';
 import { createSpot, moveNorth } from '../../support/fixtures';
 import {
@@ -26,8 +29,15 @@ const refreshFavourites = () =>
   app.dispatch(loadFavouriteTiles({ isForced: true }));
 const getFavourites = () => app.select(selectFavouriteEntries);
 
-test('a second toggle removes the favourite, and undo restores it', async () => {
+test('a second toggle removes the favourite, with no toast to cover the Back button', async () => {
   await app.dispatch(toggleFavourite(spot));
+
+  expect(getFavourites()).toEqual([]);
+  expect(app.select(selectToast)).toBeNull();
+});
+
+test('undo restores a favourite that was removed from the list', async () => {
+  await app.dispatch(removeFavouriteWithUndo(spot));
   expect(getFavourites()).toEqual([]);
 
   await app.dispatch(app.select(selectToast).undoAction);

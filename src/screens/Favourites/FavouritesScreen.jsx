@@ -15,8 +15,13 @@ import { useSpotListProps } from '../../hooks/useSpotListProps';
 
 export function FavouritesScreen({ navigation }) {
   const { t } = useTranslation();
-  const { entries, offlineDataTimestamp, isRefreshing, refreshTiles } =
-    useFavourites();
+  const {
+    entries,
+    offlineDataTimestamp,
+    isRefreshing,
+    refreshTiles,
+    removeFavouriteWithUndo,
+  } = useFavourites();
   const { originNote } = useOrigin();
   const listProps = useSpotListProps();
   const listRef = useRef(null);
@@ -58,6 +63,7 @@ export function FavouritesScreen({ navigation }) {
         isRefreshing={isRefreshing}
         onRefresh={refreshTiles}
         {...listProps}
+        onToggleFavourite={removeFavouriteWithUndo}
       />
     </ScreenLayout>
   );

@@ -9,10 +9,8 @@ import { toastShown } from '../slices/toastSlice';
 export const toggleFavourite =
   spot =>
   (dispatch, getState, { clock }) => {
-    const favourite = selectFavourite(getState(), spot.id);
-    if (favourite) {
+    if (selectFavourite(getState(), spot.id)) {
       dispatch(favouriteRemoved(spot.id));
-      dispatch(toastShown('favouriteRemoved', favouriteAdded(favourite)));
     } else {
       const addedAt = new Date(clock.getNowMs()).toISOString();
       const isListed = !selectIsSpotUnlisted(getState(), spot);
@@ -21,3 +19,12 @@ export const toggleFavourite =
       );
     }
   };
+
+/** For the Favourites list, where the star disappears with its row. */
+export const removeFavouriteWithUndo = spot => (dispatch, getState) => {
+  const favourite = selectFavourite(getState(), spot.id);
+  if (favourite) {
+    dispatch(favouriteRemoved(spot.id));
+    dispatch(toastShown('favouriteRemoved', favouriteAdded(favourite)));
+  }
+};
