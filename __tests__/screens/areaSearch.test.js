@@ -24,6 +24,8 @@ import {
   getField,
   pasteText,
   pressButton,
+  resumeApp,
+  searchArea,
   setConnection,
   typeText,
 } from '../support/userActions';
@@ -120,6 +122,13 @@ describe('results', () => {
     expect(screen.queryAllByText('府中駅')).toEqual([]);
   });
 
+  test('earlier results come with a loading indicator during the next search', async () => {
+    await typeText('Place name', 'Kyoto');
+    await pasteText('Place name', 'Sapporo');
+
+    expect(screen.getByLabelText('Searching')).toBeOnTheScreen();
+  });
+
   test('the results of cleared text do not return during the next search', async () => {
     await typeText('Place name', '京都');
     await pressButton('Clear text');
@@ -202,6 +211,24 @@ describe('choosing a place', () => {
 
     expect(device.map.region).toMatchObject(SHIBUYA);
     expect(getCard()).toHaveAccessibleName(/Shibuya cafe/);
+  });
+
+  test.each([
+    ['stays after 30 minutes', '2027-01-14T12:30', /Kyoto cafe/],
+    ['ends after 2 hours', '2027-01-14T14:00', /Shibuya cafe/],
+  ])('it %s in the background', async (_name, time, expectedName) => {
+    await chooseKyoto();
+    await resumeApp(device, time);
+
+    expect(getCard()).toHaveAccessibleName(expectedName);
+  });
+
+  test('collapses the sheet, which would cover it', async () => {
+    await chooseKyoto();
+    await pressButton('More spots nearby');
+    await searchArea('1500002');
+
+    expect(getButton('More spots nearby')).toBeCollapsed();
   });
 
   test('keeps it as a recent search, which works offline after a restart', async () => {

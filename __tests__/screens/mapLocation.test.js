@@ -9,6 +9,7 @@ import {
   restartApp,
 } from '../support/renderApp';
 import {
+  getAlert,
   getAnnouncements,
   getButton,
   getCard,
@@ -157,6 +158,32 @@ describe('slow GPS', () => {
     await advanceTime(GPS_TIMEOUT_MS);
 
     expect(getButton(LOCATION_OFF)).toBeOnTheScreen();
+  });
+});
+
+describe('recentring after the first position failed', () => {
+  let getPosition;
+
+  beforeEach(async () => {
+    const device = createTestDevice();
+    getPosition = device.services.location.getPosition;
+    getPosition.mockRejectedValue(new Error('Location is turned off.'));
+    await launchApp(device);
+  });
+
+  test('shows "Locating…" during the attempt', async () => {
+    getPosition.mockReturnValue(new Promise(() => {}));
+    await pressButton('Recentre on my location');
+
+    expect(
+      screen.getByText('From Tokyo Station · Locating…'),
+    ).toBeOnTheScreen();
+  });
+
+  test('says what to check when it fails again', async () => {
+    await pressButton('Recentre on my location');
+
+    expect(getAlert(/^Could not find you/)).toBeOnTheScreen();
   });
 });
 

@@ -140,6 +140,14 @@ describe('sending', () => {
     expect(getHeading('Komorebi')).toBeOnTheScreen();
   });
 
+  test('the form warns of the daily limit before a second report is typed', async () => {
+    await pressControl('radio', 'No outlet');
+    await pressButton('Send report');
+    await pressButton('Report');
+
+    expect(getAlert(/once every 24 hours/)).toBeOnTheScreen();
+  });
+
   test('a server error queues the report', async () => {
     setResponse(device, { response: SERVER_ERROR });
     await pressControl('radio', 'No outlet');

@@ -65,7 +65,7 @@ describe('language', () => {
     await openTab('Nearby');
     await openTab('Settings');
     await pressControl('radio', '日本語');
-    await openTab('近く');
+    await openTab('周辺');
 
     expect(
       getButton(/^Near、カフェ、280 m、徒歩4分、営業中/),
@@ -171,9 +171,10 @@ describe('Save all of Japan', () => {
     expect(screen.getByText(/^4 spots · saved/)).toBeOnTheScreen();
   });
 
-  test('"Remove" deletes the saved spots', async () => {
+  test('"Remove" deletes the saved spots after a confirmation', async () => {
     await pressButton('Save');
     await pressButton('Remove');
+    await pressDialogButton('Remove spots');
     await restartOfflineAt(KYOTO);
 
     expect(getHeading('Connect to load spots')).toBeOnTheScreen();

@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { createDailyHours, createSpot } from '../support/fixtures';
+import {
+  createDailyHours,
+  createSpot,
+  moveNorth,
+  SHIBUYA,
+} from '../support/fixtures';
 import { SERVER_ERROR, setResponse } from '../support/networkResponses';
 import {
   advanceTime,
@@ -95,6 +100,29 @@ describe.each(['Map', 'Nearby'])('%s', tab => {
       getButton(/^Nearest: Dinner, 5.0 km.*Closed – opens 17:00/),
     ).toBeOnTheScreen();
     expect(getButton(/^Open now, Lunch, 8.0 km/)).toBeOnTheScreen();
+  });
+
+  test('offline in an area that is not loaded, offers the nearest cached spot', async () => {
+    const device = createTestDevice({ spots: [nearSpot] });
+    await launchOnTab(device);
+    await setConnection(device, false);
+    device.services.location.getPosition.mockResolvedValue(
+      moveNorth(SHIBUYA, 20_100),
+    );
+    await resumeApp(device, '2027-01-14T13:00');
+
+    expect(getHeading('Connect to load spots')).toBeOnTheScreen();
+    expect(
+      getButton(/^Nearest on this phone: Komorebi, 20 km/),
+    ).toBeOnTheScreen();
+  });
+
+  test('when filters hide the spot beyond the radius, offers to clear them', async () => {
+    await launchOnTab(createTestDevice({ spots: [farSpot] }));
+    await pressControl('checkbox', 'Fast food');
+    await pressButton('Clear filters');
+
+    expect(getButton(/^Nearest: Far/)).toBeOnTheScreen();
   });
 
   test('when filters hide every spot, offers to clear them', async () => {

@@ -33,6 +33,8 @@ export const TILE_CACHE = {
 export const AREA_SEARCH = {
   DEBOUNCE_MS: 300,
   MAX_RECENT_PLACE_COUNT: 8,
+  /** A searched area ends after this long in the background. */
+  MAX_BACKGROUND_MS: HOUR_MS,
 };
 
 export const REPORT = {

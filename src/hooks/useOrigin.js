@@ -6,7 +6,9 @@ import {
   selectOrigin,
   selectPositionStatus,
 } from '../store/selectors/originSelectors';
+import { selectIsLocating } from '../store/slices/locationSlice';
 import { getLocalizedName } from '../utils/placeText';
+import { joinParts } from '../utils/text';
 
 /** Returns the origin of distances, with a note for the user unless it is a current, precise position. */
 export function useOrigin() {
@@ -15,15 +17,18 @@ export function useOrigin() {
   const isAwaitingOrigin = useSelector(selectIsAwaitingOrigin);
   const isApproximate = useSelector(selectIsOriginApproximate);
   const positionStatus = useSelector(selectPositionStatus);
+  const isLocating = useSelector(selectIsLocating);
 
   function getOriginNote() {
     if (isAwaitingOrigin) {
       return t('origin.locating');
     }
     if (origin.type !== 'position') {
-      return origin.name
+      const areaNote = origin.name
         ? t('origin.named', { name: getLocalizedName(origin, i18n.language) })
         : t(`origin.${origin.type}`);
+      const isTemporary = isLocating && origin.type !== 'searchedArea';
+      return joinParts([areaNote, isTemporary && t('origin.locating')]);
     }
     if (positionStatus !== 'current') {
       return t(`origin.${positionStatus}`);

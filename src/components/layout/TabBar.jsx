@@ -17,7 +17,7 @@ import { Touchable } from '../common/Touchable';
 
 const CIRCLE_SIZE = 50;
 const RING_WIDTH = 6;
-const MARKER_SIZE = CIRCLE_SIZE + 2 * RING_WIDTH;
+const INDICATOR_SIZE = CIRCLE_SIZE + 2 * RING_WIDTH;
 const SPRING = { duration: 350, dampingRatio: 0.75 };
 
 /** `tabs` is an array of `{key, label, icon, onPress}`. */
@@ -26,13 +26,14 @@ export function TabBar({ tabs, activeIndex }) {
   const insets = useSafeAreaInsets();
   const tabWidth = useSafeAreaFrame().width / tabs.length;
   // Reanimated skips the spring under the system's reduced-motion setting.
-  const markerOffset = useDerivedValue(
-    () => withSpring((activeIndex + 0.5) * tabWidth - MARKER_SIZE / 2, SPRING),
+  const indicatorOffset = useDerivedValue(
+    () =>
+      withSpring((activeIndex + 0.5) * tabWidth - INDICATOR_SIZE / 2, SPRING),
     [activeIndex, tabWidth],
   );
-  const markerStyle = useAnimatedStyle(
-    () => ({ transform: [{ translateX: markerOffset.value }] }),
-    [markerOffset],
+  const indicatorStyle = useAnimatedStyle(
+    () => ({ transform: [{ translateX: indicatorOffset.value }] }),
+    [indicatorOffset],
   );
 
   return (
@@ -69,9 +70,9 @@ export function TabBar({ tabs, activeIndex }) {
       <Animated.View
         style={[
           layoutStyles.centred,
-          styles.marker,
+          styles.indicator,
           { backgroundColor: colors.surface },
-          markerStyle,
+          indicatorStyle,
         ]}
       >
         <View
@@ -107,12 +108,12 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     paddingBottom: 6,
   },
-  marker: {
+  indicator: {
     position: 'absolute',
     top: -18,
     left: 0,
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
+    width: INDICATOR_SIZE,
+    height: INDICATOR_SIZE,
     borderRadius: RADII.full,
     pointerEvents: 'none',
   },

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
 import MaskInput from 'react-native-mask-input';
 import { useTheme } from 'react-native-paper';
 import { RADII, SPACING } from '../../config/theme';
@@ -17,7 +17,14 @@ const getPostalCodeMask = (text = '') =>
     ? POSTAL_CODE_MASK
     : Array(text.length).fill(ANY_CHARACTER);
 
-export function SearchField({ mode, text, hasError, onChangeText, onSubmit }) {
+export function SearchField({
+  mode,
+  text,
+  hasError,
+  isBusy,
+  onChangeText,
+  onSubmit,
+}) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const inputRef = useRef(null);
@@ -44,7 +51,14 @@ export function SearchField({ mode, text, hasError, onChangeText, onSubmit }) {
         { borderColor: hasError ? colors.error : colors.primary },
       ]}
     >
-      <Icon name="search" color={colors.onSurface} />
+      {isBusy ? (
+        <ActivityIndicator
+          aria-label={t('search.searching')}
+          color={colors.primary}
+        />
+      ) : (
+        <Icon name="search" color={colors.onSurface} />
+      )}
       {mode === 'postalCode' ? (
         <MaskInput
           ref={inputRef}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar, useTheme } from 'react-native-paper';
@@ -8,6 +9,7 @@ import { FieldError } from '../common/FieldError';
 import { Icon } from '../common/Icon';
 import { layoutStyles } from '../common/layoutStyles';
 import { Panel } from '../common/Panel';
+import { PromptDialog } from '../common/PromptDialog';
 import { MutedText, ThemedText } from '../common/ThemedText';
 
 /** "Save all of Japan". `completed` and `unfinished` are each a Download or null. */
@@ -20,6 +22,13 @@ export function DownloadPanel({
 }) {
   const { t } = useTranslation();
   const startLabel = t(completed ? 'download.update' : 'download.save');
+  const [isRemoveDialogVisible, setIsRemoveDialogVisible] = useState(false);
+
+  function confirmRemoveDialog() {
+    setIsRemoveDialogVisible(false);
+    onRemove();
+  }
+
   return (
     <Panel>
       <View style={layoutStyles.row}>
@@ -45,7 +54,7 @@ export function DownloadPanel({
           secondary={
             (completed || unfinished) && {
               label: t('download.remove'),
-              onPress: onRemove,
+              onPress: () => setIsRemoveDialogVisible(true),
             }
           }
           primary={{
@@ -54,6 +63,18 @@ export function DownloadPanel({
           }}
         />
       )}
+      <PromptDialog
+        isVisible={isRemoveDialogVisible}
+        icon="trash"
+        title={t('download.removeTitle')}
+        body={t('download.removeBody')}
+        action={{
+          label: t('download.removeConfirm'),
+          tone: 'destructive',
+          onPress: confirmRemoveDialog,
+        }}
+        onDismiss={() => setIsRemoveDialogVisible(false)}
+      />
     </Panel>
   );
 }

@@ -50,12 +50,18 @@ export function AlternativeRow({
   );
 }
 
-/** The nearest spot when the radius has none. */
-export function BeyondRadiusRow({ entry, nowMs, isApproximate, onOpenDetail }) {
+/** The nearest spot when the radius has none. Unless `isRadiusLoaded`, a nearer one may exist. */
+export function BeyondRadiusRow({
+  entry,
+  isRadiusLoaded,
+  nowMs,
+  isApproximate,
+  onOpenDetail,
+}) {
   const { t, i18n } = useTranslation();
   const { colors } = useTheme();
   const { spot, distanceMeters } = entry;
-  const title = t('card.beyondRadius', {
+  const title = t(isRadiusLoaded ? 'card.beyondRadius' : 'card.nearestCached', {
     name: spot.name,
     distance: formatDistance(distanceMeters, isApproximate, t).replace(
       ' ',

@@ -83,6 +83,7 @@ export function AreaSearchScreen({ navigation }) {
           mode={mode}
           text={text}
           hasError={hasVisibleError}
+          isBusy={status === 'loading' && places.length > 0}
           onChangeText={newText =>
             setInput({ mode, text: newText, isSubmitted: false })
           }

@@ -30,7 +30,7 @@ export function MapScreen({ navigation }) {
   const { MapView } = useServices();
   const { origin } = useOrigin();
   const { nearest } = useSurroundings();
-  const { isAwaitingFirstAnswer, returnToPosition, dialogProps } =
+  const { isPermissionPending, returnToPosition, dialogProps } =
     useLocationPrompts();
   const { selectMapArea } = useArea();
   const { openDirections } = useSpotActions();
@@ -67,7 +67,7 @@ export function MapScreen({ navigation }) {
             onReturnToPosition={recentreMap}
           />
           <FilterChips {...filterProps} />
-          {!isAwaitingFirstAnswer && <NoticeBanners />}
+          {!isPermissionPending && <NoticeBanners />}
         </View>
         {camera.isPannedAway && isInJapan(camera.region) && (
           <PillMapButton

@@ -22,11 +22,18 @@ const NEXT_SPOT_COUNT = 5;
 export function NearestSheet(sheetProps) {
   const { t } = useTranslation();
   const { entries, nearest, loadStatus } = useSurroundings();
-  const { originNote } = useOrigin();
+  const { area, originNote } = useOrigin();
   const { filters } = useFilters();
   const { openDirections } = useSpotActions();
   const listProps = useSpotListProps();
   const [isExpanded, setIsExpanded] = useState(false);
+
+  // The expanded sheet would cover a newly chosen area.
+  const [previousArea, setPreviousArea] = useState(area);
+  if (area !== previousArea) {
+    setPreviousArea(area);
+    setIsExpanded(false);
+  }
 
   useFocusEffect(
     useCallback(() => {
@@ -47,14 +54,17 @@ export function NearestSheet(sheetProps) {
   const nextEntries = entries
     .filter(entry => entry.spot !== nearest?.selected.spot)
     .slice(0, NEXT_SPOT_COUNT);
+  const note = joinParts([
+    originNote,
+    hasAttributeFilters(filters) && t('card.filtered'),
+  ]);
   const card =
     nearest && !nearest.isBeyondRadius ? (
       <NearestCard
         nearest={nearest}
         nowMs={listProps.nowMs}
         note={joinParts([
-          originNote,
-          hasAttributeFilters(filters) && t('card.filtered'),
+          note,
           loadStatus !== 'loaded' && t(`card.${loadStatus}`),
         ])}
         isApproximate={listProps.isApproximate}
@@ -63,7 +73,7 @@ export function NearestSheet(sheetProps) {
       />
     ) : (
       <View style={layoutStyles.stack}>
-        {originNote && <MutedText variant="smallBold">{originNote}</MutedText>}
+        {Boolean(note) && <MutedText variant="smallBold">{note}</MutedText>}
         <NoSpotsInRadius isCompact />
       </View>
     );

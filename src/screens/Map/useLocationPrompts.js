@@ -25,7 +25,7 @@ export function useLocationPrompts() {
   }
 
   return {
-    isAwaitingFirstAnswer: location.needsExplanation || step === 'systemPrompt',
+    isPermissionPending: location.needsExplanation || step === 'systemPrompt',
     returnToPosition,
     dialogProps: {
       explanation: {

@@ -12,18 +12,19 @@ import { useNowMs } from '../../hooks/useNowMs';
 import { useOrigin } from '../../hooks/useOrigin';
 import { useSpotActions } from '../../hooks/useSpotActions';
 import { useSurroundings } from '../../hooks/useSurroundings';
+import { getEnglishName } from '../../utils/placeText';
 import { joinSentence } from '../../utils/text';
 import { formatOpenStatus } from '../../utils/timeText';
 
 const Z_INDEX = { origin: 1, spot: 2, cluster: 3, selectedSpot: 4 };
 
 /**
- * Each key holds everything that affects the marker's look, because Android draws a marker only once.
+ * Each key holds everything that affects the marker's appearance, because Android draws a marker only once.
  *
  * @returns {import('../../services/deviceServices').MapMarker[]}
  */
 export function useMapMarkers(region, onPressCluster) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { dark: isDark } = useTheme();
   const { width: mapWidth } = useWindowDimensions();
   const nowMs = useNowMs();
@@ -47,29 +48,30 @@ export function useMapMarkers(region, onPressCluster) {
 
   function createSpotMarker(spot) {
     const openStatus = getOpenStatus(spot, nowMs);
-    const look = {
+    const pinProps = {
       category: spot.category,
       openState: openStatus.state,
       isFlagged: spot.status === 'flagged',
       isSelected: spot === selectedSpot,
     };
     return {
-      key: ['spot', spot.id, ...Object.values(look)].join('/'),
+      key: ['spot', spot.id, ...Object.values(pinProps)].join('/'),
       lat: spot.lat,
       lng: spot.lng,
-      size: getPinGeometry(look.isSelected).size,
-      zIndex: look.isSelected ? Z_INDEX.selectedSpot : Z_INDEX.spot,
+      size: getPinGeometry(pinProps.isSelected).size,
+      zIndex: pinProps.isSelected ? Z_INDEX.selectedSpot : Z_INDEX.spot,
       accessibilityLabel: joinSentence(
         [
           spot.name,
+          getEnglishName(spot, i18n.language),
           t(`category.${spot.category}`),
           formatOpenStatus(spot, openStatus, nowMs, t),
-          look.isFlagged && t('spot.flagged'),
+          pinProps.isFlagged && t('spot.flagged'),
         ],
         t,
       ),
       onPress: () => openDetail(spot),
-      content: <SpotPin {...look} />,
+      content: <SpotPin {...pinProps} />,
     };
   }
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { ActionButton } from '../../components/common/ActionButton';
+import { Banner } from '../../components/common/Banner';
 import { FieldError } from '../../components/common/FieldError';
 import { Icon } from '../../components/common/Icon';
 import { IconTile } from '../../components/common/IconTile';
@@ -16,13 +17,17 @@ import { CommentField } from '../../components/report/CommentField';
 import { ReasonPicker } from '../../components/report/ReasonPicker';
 import { reportFormSchema } from '../../domain/reportForm';
 import { useSpotActions } from '../../hooks/useSpotActions';
+import { useWasRecentlyReported } from '../../hooks/useWasRecentlyReported';
+import { getEnglishName } from '../../utils/placeText';
+import { joinParts } from '../../utils/text';
 import { DiscardDialog } from './DiscardDialog';
 
 export function ReportScreen({ navigation, route }) {
   const { spot } = route.params;
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { colors } = useTheme();
   const { submitReport } = useSpotActions();
+  const wasRecentlyReported = useWasRecentlyReported(spot);
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(reportFormSchema),
     defaultValues: { reason: '', comment: '' },
@@ -31,7 +36,7 @@ export function ReportScreen({ navigation, route }) {
   const { errors, isSubmitting, isSubmitSuccessful } = formState;
   const { field: reason } = useController({ control, name: 'reason' });
   const { field: comment } = useController({ control, name: 'comment' });
-  const isSent = isSubmitting || isSubmitSuccessful;
+  const hasStartedSubmit = isSubmitting || isSubmitSuccessful;
   const submissionRef = useRef(null);
   const scrollRef = useRef(null);
   const [isCommentFocused, setIsCommentFocused] = useState(false);
@@ -65,7 +70,7 @@ export function ReportScreen({ navigation, route }) {
       footer={
         <ActionButton
           label={t('report.submit')}
-          isBusy={isSent}
+          isBusy={hasStartedSubmit}
           onPress={submitForm}
         />
       }
@@ -81,9 +86,14 @@ export function ReportScreen({ navigation, route }) {
           <IconTile icon={spot.category} background="background" />
           <View style={layoutStyles.fill}>
             <ThemedText variant="label">{spot.name}</ThemedText>
-            <MutedText>{spot.address}</MutedText>
+            <MutedText>
+              {joinParts([getEnglishName(spot, i18n.language), spot.address])}
+            </MutedText>
           </View>
         </Panel>
+        {wasRecentlyReported && (
+          <Banner icon="info" message={t('report.oncePerDay')} />
+        )}
         <ThemedText role="heading" variant="label">
           {t('report.question')}
         </ThemedText>
@@ -110,7 +120,9 @@ export function ReportScreen({ navigation, route }) {
           </MutedText>
         </View>
       </ScrollView>
-      <DiscardDialog hasUnsentText={comment.value.trim() !== '' && !isSent} />
+      <DiscardDialog
+        hasUnsentText={comment.value.trim() !== '' && !hasStartedSubmit}
+      />
     </ScreenLayout>
   );
 }

@@ -46,6 +46,7 @@ export function NoSpotsInRadius({ isCompact = false }) {
       onPress: () => navigation.navigate(ROUTES.NEARBY),
     },
     filtered: { icon: 'filterOff', onPress: clearFilters },
+    filteredBeyondRadius: { icon: 'filterOff', onPress: clearFilters },
     empty: { icon: 'radar', onPress: widenRadius },
     emptyAtWidest: {
       icon: 'radar',
@@ -67,12 +68,12 @@ export function NoSpotsInRadius({ isCompact = false }) {
         ...action,
       }}
     >
-      {isRadiusLoaded && <NearestBeyondRadius />}
+      <NearestBeyondRadius isRadiusLoaded={isRadiusLoaded} />
     </State>
   );
 }
 
-function NearestBeyondRadius() {
+function NearestBeyondRadius({ isRadiusLoaded }) {
   const { t } = useTranslation();
   const { nearest, loadStatus } = useSurroundings();
   const rowProps = {
@@ -81,7 +82,7 @@ function NearestBeyondRadius() {
     onOpenDetail: useSpotActions().openDetail,
   };
 
-  if (loadStatus === 'loaded' && !nearest) {
+  if (!nearest && (loadStatus === 'loaded' || !isRadiusLoaded)) {
     return null;
   }
   return (
@@ -91,14 +92,18 @@ function NearestBeyondRadius() {
       ) : (
         <>
           {nearest && (
-            <BeyondRadiusRow entry={nearest.selected} {...rowProps} />
+            <BeyondRadiusRow
+              entry={nearest.selected}
+              isRadiusLoaded={isRadiusLoaded}
+              {...rowProps}
+            />
           )}
           {nearest?.alternative && (
             <AlternativeRow alternative={nearest.alternative} {...rowProps} />
           )}
         </>
       )}
-      {loadStatus === 'failed' && (
+      {isRadiusLoaded && loadStatus === 'failed' && (
         <MutedText style={layoutStyles.centredText}>
           {t('card.failed')}
         </MutedText>

@@ -1,6 +1,12 @@
+import { AREA_SEARCH } from '../../config/constants';
 import { selectIsActive } from '../selectors/appSelectors';
 import { selectOrigin } from '../selectors/originSelectors';
-import { clockTicked } from '../slices/deviceSlice';
+import { searchedAreaCleared } from '../slices/areaSlice';
+import {
+  appForegrounded,
+  clockTicked,
+  selectNowMs,
+} from '../slices/deviceSlice';
 import { lastCentreChanged } from '../slices/settingsSlice';
 import {
   refreshPositionIfExpired,
@@ -23,6 +29,15 @@ const positionExpiryListener = {
   effect: (_action, { dispatch }) => dispatch(refreshPositionIfExpired()),
 };
 
+/** Otherwise the card would give walking minutes from a place that was searched days ago. */
+const searchedAreaExpiryListener = {
+  predicate: (action, state, previousState) =>
+    appForegrounded.match(action) &&
+    selectNowMs(state) - selectNowMs(previousState) >
+      AREA_SEARCH.MAX_BACKGROUND_MS,
+  effect: (_action, { dispatch }) => dispatch(searchedAreaCleared()),
+};
+
 const lastCentreListener = {
   predicate: hasChanged(selectOrigin),
   effect(_action, { dispatch, getState }) {
@@ -36,5 +51,6 @@ const lastCentreListener = {
 export const locationListeners = [
   permissionListener,
   positionExpiryListener,
+  searchedAreaExpiryListener,
   lastCentreListener,
 ];

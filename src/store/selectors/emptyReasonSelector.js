@@ -1,13 +1,20 @@
 import { RADIUS } from '../../config/constants';
 import { selectRadiusKm } from '../slices/settingsSlice';
 import { selectIsAwaitingOrigin } from './originSelectors';
-import { selectEntriesInRadius, selectFilteredEntries } from './spotSelectors';
-import { selectRadiusLoadStatus } from './tileSelectors';
+import {
+  selectEntriesInRadius,
+  selectFilteredEntries,
+  selectIsNearestFilteredOut,
+} from './spotSelectors';
+import {
+  selectRadiusLoadStatus,
+  selectSearchLoadStatus,
+} from './tileSelectors';
 
 /**
  * Explains why the card or the list has no spot in the radius, when it has none.
  *
- * @returns {'loading' | 'notLoaded' | 'flaggedOnly' | 'filtered' | 'empty' | 'emptyAtWidest'}
+ * @returns {'loading' | 'notLoaded' | 'flaggedOnly' | 'filtered' | 'filteredBeyondRadius' | 'empty' | 'emptyAtWidest'}
  */
 export function selectEmptyReason(state) {
   const loadStatus = selectRadiusLoadStatus(state);
@@ -19,6 +26,12 @@ export function selectEmptyReason(state) {
   }
   if (loadStatus === 'failed') {
     return 'notLoaded';
+  }
+  if (
+    selectIsNearestFilteredOut(state) &&
+    selectSearchLoadStatus(state) === 'loaded'
+  ) {
+    return 'filteredBeyondRadius';
   }
   return selectRadiusKm(state) === RADIUS.WIDEST_KM ? 'emptyAtWidest' : 'empty';
 }

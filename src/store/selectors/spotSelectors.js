@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { RADIUS } from '../../config/constants';
 import { getDistanceMeters } from '../../domain/distance';
 import {
   matchesAttributeFilters,
@@ -52,6 +53,12 @@ export const selectNearest = createBoundedSelector(
   (entries, filters, radiusKm, nowMs) =>
     findNearestSpot(entries, { filters, radiusKm, nowMs }),
 );
+
+export const selectIsNearestFilteredOut = state =>
+  !selectNearest(state) &&
+  filterByRadius(selectAllEntries(state), RADIUS.FALLBACK_KM).some(
+    ({ spot }) => spot.status === 'active',
+  );
 
 export const selectFavouriteIds = createSelector(
   [selectFavourites],

@@ -61,6 +61,7 @@ export const locationSlice = createSlice({
       }),
   selectors: {
     selectPosition: state => state.position,
+    selectIsLocating: state => state.isLocating,
     selectIsLocationGranted: state => isGranted(state.permission),
   },
 });
@@ -71,5 +72,5 @@ export const {
   locatingFailed,
   positionReceived,
 } = locationSlice.actions;
-export const { selectPosition, selectIsLocationGranted } =
+export const { selectPosition, selectIsLocating, selectIsLocationGranted } =
   locationSlice.selectors;

@@ -87,8 +87,12 @@ export const returnToPosition = () => async (dispatch, getState) => {
   if (!selectIsLocationGranted(getState())) {
     return dispatch(requestLocationPermission());
   }
-  dispatch(refreshPosition());
-  return getState().location.permission;
+  await dispatch(refreshPosition());
+  const { permission, isLocating, hasLastAttemptFailed } = getState().location;
+  if (hasLastAttemptFailed && !isLocating && selectIsActive(getState())) {
+    dispatch(toastShown('locatingFailed'));
+  }
+  return permission;
 };
 
 export const openSystemSettings =
