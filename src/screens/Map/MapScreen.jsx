@@ -15,7 +15,7 @@ import { useOrigin } from '../../hooks/useOrigin';
 import { useServices } from '../../hooks/useServices';
 import { useSpotActions } from '../../hooks/useSpotActions';
 import { useSurroundings } from '../../hooks/useSurroundings';
-import { NoticeBanners } from '../shared/NoticeBanners';
+import { NoticeBanners } from '../common/NoticeBanners';
 import { LocationDialogs } from './LocationDialogs';
 import { NearestSheet } from './NearestSheet';
 import { useCameraFollow } from './useCameraFollow';

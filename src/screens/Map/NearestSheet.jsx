@@ -14,7 +14,7 @@ import { useSpotActions } from '../../hooks/useSpotActions';
 import { useSpotListProps } from '../../hooks/useSpotListProps';
 import { useSurroundings } from '../../hooks/useSurroundings';
 import { joinParts } from '../../utils/text';
-import { NoSpotsInRadius } from '../shared/NoSpotsInRadius';
+import { NoSpotsInRadius } from '../common/NoSpotsInRadius';
 
 const NEXT_SPOT_COUNT = 5;
 

@@ -12,8 +12,8 @@ import { useOrigin } from '../../hooks/useOrigin';
 import { useSpotListProps } from '../../hooks/useSpotListProps';
 import { useSurroundings } from '../../hooks/useSurroundings';
 import { joinParts } from '../../utils/text';
-import { NoSpotsInRadius } from '../shared/NoSpotsInRadius';
-import { NoticeBanners } from '../shared/NoticeBanners';
+import { NoSpotsInRadius } from '../common/NoSpotsInRadius';
+import { NoticeBanners } from '../common/NoticeBanners';
 
 export function NearbyScreen() {
   const { t } = useTranslation();
